@@ -3,9 +3,7 @@ import type { RingerState } from './ringerMode';
 
 /** `unreadable`: Wi-Fi may be connected, but Android withholds the SSID or has not answered yet. */
 export type WifiState =
-  | { status: 'connected'; ssids: string[] }
-  | { status: 'unreadable' }
-  | { status: 'disconnected' };
+  { status: 'connected'; ssids: string[] } | { status: 'unreadable' } | { status: 'disconnected' };
 
 export type CallState = {
   /** `waiting` is an incoming call during another call. */

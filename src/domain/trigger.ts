@@ -22,6 +22,7 @@ export type DeviceTrigger = { type: WakeReason | 'geofenceError' } | GeofenceEve
 /** The cause of one automation run. */
 export type Trigger =
   | DeviceTrigger
-  | { type: 'foreground' | 'permissionChange' | 'zoneSaved' | 'zoneRemoved' | 'overrideCleared' }
+  | { type: 'foreground' | 'permissionChange' | 'settingsChange' }
+  | { type: 'zoneSaved' | 'zoneRemoved' | 'overrideCleared' }
   | { type: 'modeSelected'; mode: RingerMode }
   | { type: 'positionResult'; position: Position | null };

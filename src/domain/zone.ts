@@ -1,4 +1,5 @@
 import type { Circle } from './geometry';
+import { canWatchZones, type PermissionStatuses } from './permissions';
 import type { RingerMode } from './ringerMode';
 
 export const MIN_RADIUS_M = 100;
@@ -29,6 +30,11 @@ export type Geofence = Circle & { id: string };
 
 export function isLocationZone(zone: Zone): zone is LocationZone {
   return zone.type === 'location';
+}
+
+/** Returns the enabled zones, or none while they are paused for a missing permission. */
+export function getWatchedZones(zones: readonly Zone[], permissions: PermissionStatuses): Zone[] {
+  return canWatchZones(permissions) ? zones.filter((zone) => zone.enabled) : [];
 }
 
 /** The identifier includes the geometry, so an event for a since-moved zone matches no zone. */

@@ -1,0 +1,84 @@
+import { MINUTE_MS, SECOND_MS } from '../duration';
+import type { Trigger } from '../trigger';
+import { getWatchedZones, isLocationZone, type Zone } from '../zone';
+import { getHoldDeadline, isDue } from './session';
+import type { AutomationState, RunContext } from './state';
+
+const SESSION_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
+const IDLE_CHECK_INTERVAL_MS = 30 * MINUTE_MS;
+const MIN_WIFI_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
+/** Retries a failed write and detects what Android does not report, such as a granted permission. */
+const MAX_RUN_INTERVAL_MS = 30 * MINUTE_MS;
+/** Repeats a position check that a process death interrupted. */
+const POSITION_RETRY_DELAY_MS = 30 * SECOND_MS;
+
+const POSITION_CHECK_TRIGGERS: readonly Trigger['type'][] = [
+  'appUpdate',
+  'boot',
+  'foreground',
+  'locationSwitch',
+  'serviceRestart',
+  'zoneSaved',
+];
+
+export function schedulePositionCheck(
+  state: AutomationState,
+  context: RunContext,
+): AutomationState {
+  const { trigger, now } = context;
+  const zones = getWatchedZones(context.zones, context.permissions).filter(isLocationZone);
+  if (zones.length === 0 || !context.isLocationEnabled) {
+    return { ...state, nextPositionCheckAt: null };
+  }
+  if (trigger.type === 'positionResult') {
+    const isInZone = state.sessions.some((session) => isLocationZone(session.zone));
+    const intervalMs = isInZone ? SESSION_CHECK_INTERVAL_MS : IDLE_CHECK_INTERVAL_MS;
+    return { ...state, nextPositionCheckAt: now + intervalMs };
+  }
+  if (state.nextPositionCheckAt === null || POSITION_CHECK_TRIGGERS.includes(trigger.type)) {
+    return { ...state, nextPositionCheckAt: now };
+  }
+  const sinceWifiCheckMs = now - (state.lastWifiPositionCheckAt ?? -Infinity);
+  if (trigger.type === 'wifi' && sinceWifiCheckMs >= MIN_WIFI_CHECK_INTERVAL_MS) {
+    return { ...state, nextPositionCheckAt: now, lastWifiPositionCheckAt: now };
+  }
+  return state;
+}
+
+function getPositionDeadlines(state: AutomationState, context: RunContext): (number | null)[] {
+  if (state.nextPositionCheckAt === null) return [];
+  const sessionDeadlines = state.sessions
+    .filter((session) => isLocationZone(session.zone))
+    .flatMap((session) => [session.nextExitCheckAt, getHoldDeadline(session, context)]);
+  return [state.nextPositionCheckAt, ...sessionDeadlines];
+}
+
+export function isPositionCheckDue(state: AutomationState, context: RunContext): boolean {
+  return (
+    state.pendingEnterIds.length > 0 ||
+    getPositionDeadlines(state, context).some((deadline) => isDue(deadline, context.now))
+  );
+}
+
+/** Returns whether there is a zone to watch or a mode to restore. */
+export function isMonitoringRequired(state: AutomationState, zones: readonly Zone[]): boolean {
+  return state.snapshot !== null || zones.some((zone) => zone.enabled);
+}
+
+/** Returns when the next run is needed if no other trigger arrives, or `null` if none is. */
+export function getAlarmTime(state: AutomationState, context: RunContext): number | null {
+  const { now } = context;
+  if (!isMonitoringRequired(state, context.zones)) return null;
+
+  const maxDelayMs = isPositionCheckDue(state, context)
+    ? POSITION_RETRY_DELAY_MS
+    : MAX_RUN_INTERVAL_MS;
+  const sessionDeadlines = state.sessions.flatMap((session) => [
+    session.nextExitCheckAt,
+    getHoldDeadline(session, context),
+  ]);
+  const futureDeadlines = [state.nextPositionCheckAt, ...sessionDeadlines]
+    .filter((deadline) => deadline !== null)
+    .filter((deadline) => deadline > now);
+  return Math.min(now + maxDelayMs, ...futureDeadlines);
+}

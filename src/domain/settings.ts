@@ -1,0 +1,5 @@
+export type Settings = {
+  onboardingDone: boolean;
+  /** `false` clears a manual override whenever a session starts or ends. */
+  manualOverrideUntilExit: boolean;
+};
