@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type ScreenHeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** Shows the back button. */
+  onBack?: () => void;
+  action?: ReactNode;
+};
+
+export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 pb-1 pt-2">
+      {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
+      <View className="flex-1">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action ? <View className="max-w-[50%]">{action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Text } from './Text';
+
+export function SectionLabel({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text role="heading" variant="overline" tone="muted" className="px-1 pt-2">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,25 @@
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+/** The `backgroundComponent` of every bottom sheet. */
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { shadows } = useTheme();
+
+  return (
+    <View style={style}>
+      <View className="flex-1 rounded-t-sheet bg-sheet" style={{ boxShadow: shadows.floating }} />
+    </View>
+  );
+}
+
+/** The `handleComponent` of every bottom sheet. */
+export function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-10 rounded-full bg-track" />
+    </View>
+  );
+}

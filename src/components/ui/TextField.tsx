@@ -1,0 +1,113 @@
+import { type ComponentType, type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { FONT_FAMILIES, SIZES, TYPE_SCALE } from '@/constants/tokens';
+import { useTheme } from '@/hooks/useTheme';
+
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+type TextFieldProps = Omit<TextInputProps, 'className' | 'style'> & {
+  label: string;
+  value: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  /** Shows a counter such as "6/40". Unlike `maxLength`, it does not truncate the input. */
+  counterLimit?: number;
+  /** Shown while there is no `error`. */
+  hint?: string;
+  error?: string;
+  /** Replaces TextInput, for example with BottomSheetTextInput. */
+  InputComponent?: ComponentType<TextInputProps>;
+  ref?: Ref<TextInput>;
+};
+
+function getBorderClass(hasError: boolean, isFocused: boolean): string {
+  if (hasError) return 'border-danger';
+  return isFocused ? 'border-primary-bright' : 'border-border';
+}
+
+export function TextField({
+  label,
+  value,
+  isLabelHidden = false,
+  counterLimit,
+  hint,
+  error,
+  InputComponent = TextInput,
+  multiline,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const layoutClass = multiline ? '' : 'flex-row items-center';
+
+  return (
+    <View className="gap-2">
+      {!isLabelHidden && (
+        <Text variant="overline" tone="muted" className="px-1 pt-2">
+          {label}
+        </Text>
+      )}
+      <View
+        className={`rounded-input border bg-card ${layoutClass} ${getBorderClass(Boolean(error), isFocused)}`}
+      >
+        <InputComponent
+          aria-label={label}
+          value={value}
+          multiline={multiline}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          selectionColor={colors.accentBorder}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            multiline ? styles.multiline : styles.singleLine,
+            { color: colors.foreground },
+          ]}
+          {...inputProps}
+        />
+        {counterLimit !== undefined && (
+          <Text
+            variant="secondary"
+            tone={value.length > counterLimit ? 'danger' : 'muted'}
+            className={`pr-4 ${multiline ? 'self-end pb-3' : ''}`}
+          >
+            {`${value.length}/${counterLimit}`}
+          </Text>
+        )}
+      </View>
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="secondary" tone="muted" className="px-1">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+// On Android, class names do not apply to an `InputComponent` from another library.
+const styles = StyleSheet.create({
+  input: {
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: TYPE_SCALE.lead.fontSize,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
+    // The container's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  singleLine: { flex: 1, minWidth: 0, minHeight: SIZES.touch },
+  multiline: { height: 180, lineHeight: TYPE_SCALE.lead.lineHeight, textAlignVertical: 'top' },
+});
