@@ -1,0 +1,10 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { Settings } from '@/domain/settings';
+
+export function useSettingsQuery(): UseQueryResult<Settings> {
+  const { settings } = useServices();
+
+  return useQuery({ queryKey: ['settings'], queryFn: () => settings.getSettings() });
+}
