@@ -15,8 +15,12 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/setup/mockNativeLibraries.ts',
+  ],
   moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/setup/emptyModule.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },

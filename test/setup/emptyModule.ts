@@ -1,0 +1,2 @@
+// Replaces CSS imports, which only Metro can compile.
+export {};
