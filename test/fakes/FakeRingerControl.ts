@@ -18,6 +18,10 @@ export class FakeRingerControl implements RingerControl {
   isDndEnabled = false;
   /** Simulates an alert slider that overrides the app. */
   isIgnoringWrites = false;
+  /** Without a vibrator, Android turns a Vibrate write into Silent. */
+  hasVibrator = true;
+  /** Some phones turn DND on only after the read-back of a Silent write, or never. */
+  enablesDndWithSilent = true;
   /** The modes that the app wrote, in order, including refused and ignored ones. */
   readonly writes: RingerMode[] = [];
 
@@ -35,17 +39,19 @@ export class FakeRingerControl implements RingerControl {
       : { mode: this.selectedMode, dndFilter: DND_FILTER_OFF };
   }
 
-  async setMode(mode: RingerMode): Promise<RingerState> {
-    this.writes.push(mode);
-    const entersOrLeavesSilent = (mode === 'silent') !== (this.getMode().mode === 'silent');
+  async setMode(requestedMode: RingerMode): Promise<RingerState> {
+    this.writes.push(requestedMode);
+    const mode = requestedMode === 'vibrate' && !this.hasVibrator ? 'silent' : requestedMode;
+    const previousMode = this.getMode().mode;
+    const entersOrLeavesSilent = (mode === 'silent') !== (previousMode === 'silent');
     const isRefused = entersOrLeavesSilent && !this.hasPolicyAccess();
     if (isRefused || this.isIgnoringWrites || !this.environment.canAppWrite()) {
       return this.getMode();
     }
 
     this.selectMode(mode);
-    if (mode === 'silent') this.isDndEnabled = true;
-    this.environment.onAppWrite();
+    if (mode === 'silent' && this.enablesDndWithSilent) this.isDndEnabled = true;
+    if (mode !== previousMode) this.environment.onAppWrite();
     return this.getMode();
   }
 

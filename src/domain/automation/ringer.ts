@@ -46,9 +46,9 @@ export function planRingerWrite(
   const pendingMode = getPermittedMode(targetMode, ringer, permissions);
   if (pendingMode === ringer.mode) return applyReadBack({ ...state, pendingMode }, ringer);
 
-  // Android turns DND on with a Silent write. Claiming it now survives a death during the write.
-  const isDndOwnedByApp = pendingMode === 'silent' || isDndEnabled(ringer);
-  return { ...state, observedMode: ringer.mode, pendingMode, isDndOwnedByApp };
+  // Silent turns DND on, as does Vibrate without a vibrator. Claiming that DND before the write
+  // survives a process death during it.
+  return { ...state, observedMode: ringer.mode, pendingMode, isDndOwnedByApp: true };
 }
 
 /** Records the result of writing `pendingMode`, and deletes the snapshot once it is restored. */
@@ -56,6 +56,8 @@ export function applyReadBack(state: AutomationState, ringer: RingerState): Auto
   const isApplied = ringer.mode === state.pendingMode;
   const isRestored =
     isApplied && state.sessions.length === 0 && state.ringThroughState !== 'active';
+  // DND can appear after the read-back, so the claim on it lasts until the next run.
+  const hasBecomeSilent = ringer.mode === 'silent' && state.observedMode !== 'silent';
   return {
     ...state,
     snapshot: isRestored ? null : state.snapshot,
@@ -63,6 +65,6 @@ export function applyReadBack(state: AutomationState, ringer: RingerState): Auto
       isExternalDndEnabled(state, ringer) && !isApplied ? state.observedMode : ringer.mode,
     pendingMode: null,
     failedMode: isApplied ? null : state.pendingMode,
-    isDndOwnedByApp: state.isDndOwnedByApp && isDndEnabled(ringer),
+    isDndOwnedByApp: state.isDndOwnedByApp && (isDndEnabled(ringer) || hasBecomeSilent),
   };
 }
