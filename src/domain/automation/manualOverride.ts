@@ -27,13 +27,15 @@ export function applyUserChoice(previous: AutomationState, context: RunContext):
   const manualMode = getSelectedMode(context) ?? changedMode;
   if (manualMode === null) return previous;
 
-  const ringThroughState =
-    previous.ringThroughState === 'idle' && !context.isCallerImportant ? 'idle' : 'dismissed';
-  return { ...previous, manualMode, ringThroughState };
+  // A change that another trigger finds together with a new call was made before that call.
+  const isNewChange = ['modeSelected', 'ringer'].includes(context.trigger.type);
+  const isDuringCall =
+    previous.ringThroughState !== 'idle' || (context.isCallerImportant && isNewChange);
+  return { ...previous, manualMode, ringThroughState: isDuringCall ? 'dismissed' : 'idle' };
 }
 
 /**
- * Returns whether the override outlasted every session that it was made in. Its mode then replaces
+ * Returns whether none of `previousSessions` continues under the override. Its mode then replaces
  * the snapshot, so the restore keeps the user's choice.
  */
 export function isRestoreSkipped(

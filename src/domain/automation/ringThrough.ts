@@ -8,7 +8,9 @@ export function updateRingThrough(state: AutomationState, context: RunContext): 
 
   // Another caller can be ringing before a run has read the idle state between the two calls.
   const hasCallEnded = call.status === 'idle' || (call.status === 'ringing' && !isCallerImportant);
-  if (hasCallEnded) return { ...state, ringThroughState: 'idle' };
+  // Once a dismissed call is answered, the next important caller is a waiting call.
+  const hasDismissalEnded = state.ringThroughState === 'dismissed' && call.status === 'offhook';
+  if (hasCallEnded || hasDismissalEnded) return { ...state, ringThroughState: 'idle' };
 
   const effectiveMode = getEffectiveZone(state.sessions)?.mode ?? 'normal';
   const shouldStart =
