@@ -20,11 +20,11 @@ export class AutomationService {
     const shouldRequestPosition = await this.mutex.runExclusive(async () => {
       if (trigger.type === 'positionResult') this.isAwaitingPosition = false;
       const { isPositionCheckDue } = await reconcileState(this.dependencies, trigger);
+      this.dependencies.notifyChange();
       if (!isPositionCheckDue || this.isAwaitingPosition) return false;
       this.isAwaitingPosition = true;
       return true;
     });
-    this.dependencies.notifyChange();
 
     // The request runs outside the lock, and every trigger that arrives meanwhile shares it.
     if (shouldRequestPosition) {
