@@ -136,7 +136,10 @@ export class FakeDevice implements Device {
 
   /** Delivers `events` concurrently, as Android does. */
   async deliverGeofenceEvents(events: readonly GeofenceEvent[]): Promise<void> {
-    await Promise.all(events.map((event) => this.process.wakeApp(event)));
+    const runs = events.map((event) => this.process.wakeApp(event));
+    // If one run rejects, the others must not continue into the next action.
+    await Promise.allSettled(runs);
+    await Promise.all(runs);
   }
 
   /** Android restarts the service after the next broadcast or when time next advances. */

@@ -42,6 +42,11 @@ export async function reconcileState(
   if (previous.pendingMode === ringer.mode) previous = finishWrite(previous, ringer);
 
   const transition = computeTransition(previous, context);
+  if (previous.pendingMode !== null && previous.pendingMode !== transition.state.pendingMode) {
+    // The process died before a write that this run does not repeat, so its events show no switch.
+    const [newestEvent] = stores.events.listEvents();
+    if (newestEvent) stores.events.completePendingEvents(newestEvent.fromMode);
+  }
   stores.automation.commitTransition(previous, transition, now);
 
   let { state } = transition;
@@ -49,9 +54,6 @@ export async function reconcileState(
     // Android 17 ignores a background write from an app without a foreground service.
     if (!context.isServiceRunning) await syncService(dependencies, state, context);
     state = finishWrite(state, await device.ringer.setMode(state.pendingMode));
-  } else if (previous.pendingMode !== null) {
-    // The process died before a write that is no longer needed.
-    stores.events.completePendingEvents(previous.observedMode ?? ringer.mode);
   }
 
   await syncMonitor(dependencies, state, { ...context, ringer: device.ringer.getMode() });
