@@ -6,7 +6,7 @@ import { SECOND_MS } from '@/domain/duration';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
-type Clock = {
+export type Clock = {
   now: number;
   /** Follows the phone's 12 or 24 hour setting. */
   formatTime: (timeMs: number) => string;

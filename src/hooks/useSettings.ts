@@ -1,4 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { Settings } from '@/domain/settings';
@@ -7,4 +12,10 @@ export function useSettingsQuery(): UseQueryResult<Settings> {
   const { settings } = useServices();
 
   return useQuery({ queryKey: ['settings'], queryFn: () => settings.getSettings() });
+}
+
+export function useUpdateSettingsMutation(): UseMutationResult<void, Error, Partial<Settings>> {
+  const { settings } = useServices();
+
+  return useMutation({ mutationFn: (changes) => settings.updateSettings(changes) });
 }

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
+import type { Action } from './Action';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -18,6 +19,8 @@ type ConfirmDialogProps = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third choice, between confirming and cancelling. */
+  alternative?: Action;
   onConfirm: () => void;
   /** Also called on a press outside the dialog and on hardware back. */
   onCancel: () => void;
@@ -31,6 +34,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  alternative,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
@@ -59,6 +63,7 @@ export function ConfirmDialog({
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={onConfirm}
             />
+            {alternative && <Button variant="tonal" {...alternative} />}
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
           </ScrollView>
         </View>

@@ -13,6 +13,8 @@ export type SessionStatus = {
   holdReason: HoldReason | null;
   /** When the session ends unless it is confirmed. `null` if it is not held. */
   holdDeadline: number | null;
+  /** A geofence exit or a Wi-Fi disconnection awaits confirmation. */
+  isExitPending: boolean;
 };
 
 /** What the screens and the notification say: the mode, its cause, and what happens next. */
@@ -59,6 +61,7 @@ export function getAutomationStatus(
       startedAt: session.startedAt,
       holdReason: getHoldReason(session, context),
       holdDeadline: getHoldDeadline(session, context),
+      isExitPending: session.nextExitCheckAt !== null,
     })),
     effectiveZone: getEffectiveZone(state.sessions),
     restoreMode: state.snapshot?.savedMode ?? null,

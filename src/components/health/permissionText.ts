@@ -1,0 +1,58 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { PermissionKey } from '@/domain/permissions';
+
+type PermissionText = {
+  icon: IconName;
+  title: string;
+  /** Shown in its row while it is granted. */
+  purpose: string;
+  /** Shown in its row while it is missing. */
+  instruction: string;
+  /** Summarizes the missing permissions when this is the first of them. */
+  consequence: string;
+};
+
+export const PERMISSION_TEXTS: Record<PermissionKey, PermissionText> = {
+  foregroundLocation: {
+    icon: 'location',
+    title: 'Location',
+    purpose: 'Finds you and your Wi-Fi',
+    instruction: 'No zone works without it. Choose “Precise”.',
+    consequence: 'Zones can’t work until you allow precise location.',
+  },
+  backgroundLocation: {
+    icon: 'navigate',
+    title: 'Background location',
+    purpose: 'Works with Sotto closed',
+    instruction: 'Zones stay paused until you choose “Allow all the time”.',
+    consequence: 'Zones are paused until you allow background location.',
+  },
+  dndAccess: {
+    icon: 'moon',
+    title: 'Do Not Disturb access',
+    purpose: 'Switches to Silent',
+    instruction: 'Silent zones only vibrate. Turn it on for Sotto.',
+    consequence: 'Sotto can’t switch to Silent.',
+  },
+  batteryOptimization: {
+    icon: 'battery-charging',
+    title: 'Unrestricted battery',
+    purpose: 'Keeps watching all day',
+    instruction: 'Battery optimization can delay or stop switching.',
+    consequence: 'Android may delay or stop switching.',
+  },
+  notifications: {
+    icon: 'notifications',
+    title: 'Notifications',
+    purpose: 'Shows that it’s watching',
+    instruction: 'You won’t be told when a switch fails.',
+    consequence: 'Sotto can’t alert you if a switch fails.',
+  },
+  phoneState: {
+    icon: 'call',
+    title: 'Phone state',
+    purpose: 'Lets important calls ring',
+    instruction: 'Ring-through is inactive. Allow Phone and Call logs.',
+    consequence: 'Important calls can’t ring through.',
+  },
+};
