@@ -13,12 +13,27 @@ export type BatteryReport = {
   eventCount: number;
 };
 
+export type FilterZone = { id: string; name: string; isDeleted: boolean };
+
 export class ActivityService {
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Returns at most 500 events, newest first. */
   listEvents(): ActivityEvent[] {
     return this.dependencies.stores.events.listEvents();
+  }
+
+  /** Returns every stored zone, then each deleted zone that has events, under its last name. */
+  listFilterZones(): FilterZone[] {
+    const zonesById = new Map<string, FilterZone>();
+    for (const { id, name } of this.dependencies.stores.zones.listZones()) {
+      zonesById.set(id, { id, name, isDeleted: false });
+    }
+    for (const { zoneId, zoneName } of this.listEvents()) {
+      if (zoneId === null || zoneName === null || zonesById.has(zoneId)) continue;
+      zonesById.set(zoneId, { id: zoneId, name: zoneName, isDeleted: true });
+    }
+    return [...zonesById.values()];
   }
 
   countEventsSince(timeMs: number): number {

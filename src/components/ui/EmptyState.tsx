@@ -15,13 +15,22 @@ type EmptyStateProps = {
   message?: string;
   fill?: Fill;
   action?: Action;
+  /** Shrinks the illustration, for use below other content. */
+  isCompact?: boolean;
 };
 
 /** Grows to fill the free space of its parent, and centres its content there. */
-export function EmptyState({ icon, title, message, fill, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  fill,
+  action,
+  isCompact = false,
+}: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-5 px-4 py-6">
-      <Rings icon={icon} fill={fill} size={200} />
+      <Rings icon={icon} fill={fill} size={isCompact ? 132 : 200} />
       <View className="max-w-full gap-2">
         <Text role="heading" variant="heading" className="text-center">
           {title}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/tokens';
+import type { ActivityEvent, EventCause, EventReason } from '@/domain/activity';
+import { MODE_LABELS } from '@/domain/ringerMode';
+
+import { getEventTitle } from './getEventTitle';
+
+const ICONS: Record<EventCause | EventReason, IconName> = {
+  enter: 'enter-outline',
+  exit: 'exit-outline',
+  wifi_connect: 'wifi',
+  wifi_disconnect: 'wifi-outline',
+  manual: 'hand-left',
+  contact_override: 'call',
+  restore_skipped: 'exit-outline',
+  zone_edited: 'pencil',
+  zone_disabled: 'pause',
+  zone_deleted: 'trash',
+  permission_lost: 'lock-closed',
+  hold_expired: 'hourglass',
+  override_cleared: 'play',
+};
+
+/** Their titles do not name the zone, so the subtitle does. */
+const CAUSES_WITH_ZONE_PREFIX: EventCause[] = ['manual', 'contact_override'];
+
+type EventRowProps = {
+  event: ActivityEvent;
+  timeLabel: string;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+};
+
+/** A virtualized list cannot wrap rows in a Card, so each row draws its part of the day's card. */
+export function EventRow({
+  event,
+  timeLabel,
+  isFirstOfDay,
+  isLastOfDay,
+}: EventRowProps): ReactElement {
+  const { cause, reason, zoneName, fromMode, toMode } = event;
+  const title = getEventTitle(event);
+  const hasModeChanged = fromMode !== toMode;
+  const zonePrefix = CAUSES_WITH_ZONE_PREFIX.includes(cause) ? zoneName : null;
+  const spokenChange = hasModeChanged
+    ? `${MODE_LABELS[fromMode]} to ${MODE_LABELS[toMode]}`
+    : `Stayed on ${MODE_LABELS[toMode]}`;
+  const topClass = isFirstOfDay ? 'rounded-t-card border-t' : '';
+  const bottomClass = isLastOfDay ? 'rounded-b-card border-b' : '';
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[title, zonePrefix, spokenChange, timeLabel].filter(Boolean).join('. ')}
+      className={`border-x border-border bg-card ${topClass} ${bottomClass}`}
+    >
+      {!isFirstOfDay && <Divider isInset />}
+      <ListRow
+        title={title}
+        subtitle={
+          <>
+            {zonePrefix && `${zonePrefix} · `}
+            {hasModeChanged ? `${MODE_LABELS[fromMode]} → ` : 'Stayed on '}
+            <Text variant="inline" tone={toMode}>
+              {MODE_LABELS[toMode]}
+            </Text>
+          </>
+        }
+        leading={
+          <IconTile icon={ICONS[reason ?? cause]} tone={hasModeChanged ? toMode : 'muted'} />
+        }
+        trailing={
+          <Text variant="secondary" tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {timeLabel}
+          </Text>
+        }
+      />
+    </View>
+  );
+}
