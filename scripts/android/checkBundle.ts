@@ -9,7 +9,7 @@ const NON_PRODUCTION_SOURCE = /^\/(dev|test|bench)\/|^\/(src|modules)\/.*(\.test
 
 /** Exports the production bundle and checks the list of source files that it contains. */
 export function checkBundle(platform: 'android' | 'ios', outputDirectory: string): void {
-  // --no-bytecode: React Native ships no Hermes compiler for Linux on Arm.
+  // --no-bytecode: the Hermes compiler does not run on every CI architecture.
   const options = ['--source-maps', '--no-bytecode', '--output-dir', outputDirectory];
   runTool(['expo', 'export', '--platform', platform, ...options]);
 

@@ -1,0 +1,31 @@
+import { SottoDevice } from '../../../modules/sotto-device';
+import { createBackgroundMonitor } from './createBackgroundMonitor';
+
+jest.mock('../../../modules/sotto-device');
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+
+beforeEach(() => jest.resetAllMocks());
+
+describe('createBackgroundMonitor', () => {
+  it('starts the service with the notification text', async () => {
+    await createBackgroundMonitor().startService({
+      title: 'Watching 2 zones',
+      body: 'Silent at Office.',
+    });
+
+    expect(SottoDevice.startService).toHaveBeenCalledWith('Watching 2 zones', 'Silent at Office.');
+  });
+
+  it('sets the alarm to timeMs', () => {
+    createBackgroundMonitor().setAlarm(1_800_000_000_000);
+
+    expect(SottoDevice.setAlarm).toHaveBeenCalledWith(1_800_000_000_000);
+  });
+
+  it('cancels the alarm when timeMs is null', () => {
+    createBackgroundMonitor().setAlarm(null);
+
+    expect(SottoDevice.cancelAlarm).toHaveBeenCalledTimes(1);
+    expect(SottoDevice.setAlarm).not.toHaveBeenCalled();
+  });
+});

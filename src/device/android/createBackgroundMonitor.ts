@@ -1,0 +1,17 @@
+import type { BackgroundMonitor } from '@/device/BackgroundMonitor';
+
+import { SottoDevice } from '../../../modules/sotto-device';
+import { createFailureAlert } from './createFailureAlert';
+
+export function createBackgroundMonitor(): BackgroundMonitor {
+  const failureAlert = createFailureAlert();
+
+  return {
+    isServiceRunning: () => SottoDevice.isServiceRunning(),
+    startService: ({ title, body }) => SottoDevice.startService(title, body),
+    stopService: () => SottoDevice.stopService(),
+    setAlarm: (timeMs) =>
+      timeMs === null ? SottoDevice.cancelAlarm() : SottoDevice.setAlarm(timeMs),
+    setFailureAlert: failureAlert.setContent,
+  };
+}
