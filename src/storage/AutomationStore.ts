@@ -4,31 +4,45 @@ import type { AutomationState } from '@/domain/automation/state';
 import type { Transition } from '@/domain/automation/transition';
 import type { RingerMode } from '@/domain/ringerMode';
 
-import { type Database, requireRow } from './database';
+import { createPlaceholders, type Database, requireRow } from './database';
 import type { EventStore } from './EventStore';
 import { automationState, restoreSnapshot, SINGLE_ROW_ID } from './schema';
 import type { SessionStore } from './SessionStore';
 
-const { id, registeredGeofenceIds, ...stateColumns } = getTableColumns(automationState);
-const { savedMode, savedDndFilter, savedAt } = restoreSnapshot;
+function prepareQueries(database: Database) {
+  const { id, registeredGeofenceIds, ...stateColumns } = getTableColumns(automationState);
+  const { savedMode, savedDndFilter, savedAt } = restoreSnapshot;
+  return {
+    selectState: database.select(stateColumns).from(automationState).prepare(),
+    updateState: database.update(automationState).set(createPlaceholders(stateColumns)).prepare(),
+    selectSnapshot: database
+      .select({ savedMode, savedDndFilter, savedAt })
+      .from(restoreSnapshot)
+      .prepare(),
+    selectGeofenceIds: database.select({ registeredGeofenceIds }).from(automationState).prepare(),
+    updateGeofenceIds: database
+      .update(automationState)
+      .set(createPlaceholders({ registeredGeofenceIds }))
+      .prepare(),
+  };
+}
 
 export class AutomationStore {
+  private readonly queries: ReturnType<typeof prepareQueries>;
+
   constructor(
     private readonly database: Database,
     private readonly sessions: SessionStore,
     private readonly events: EventStore,
-  ) {}
+  ) {
+    this.queries = prepareQueries(database);
+  }
 
   loadState(): AutomationState {
-    const row = this.database.select(stateColumns).from(automationState).get();
-    const snapshot = this.database
-      .select({ savedMode, savedDndFilter, savedAt })
-      .from(restoreSnapshot)
-      .get();
     return {
-      ...requireRow(row, automationState),
+      ...requireRow(this.queries.selectState.get(), automationState),
       sessions: this.sessions.listActiveSessions(),
-      snapshot: snapshot ?? null,
+      snapshot: this.queries.selectSnapshot.get() ?? null,
     };
   }
 
@@ -50,24 +64,22 @@ export class AutomationStore {
   }
 
   getRegisteredGeofenceIds(): string[] | null {
-    const row = this.database.select({ registeredGeofenceIds }).from(automationState).get();
-    return requireRow(row, automationState).registeredGeofenceIds;
+    return requireRow(this.queries.selectGeofenceIds.get(), automationState).registeredGeofenceIds;
   }
 
-  setRegisteredGeofenceIds(geofenceIds: string[] | null): void {
-    this.database.update(automationState).set({ registeredGeofenceIds: geofenceIds }).run();
+  setRegisteredGeofenceIds(registeredGeofenceIds: string[] | null): void {
+    this.queries.updateGeofenceIds.run({ registeredGeofenceIds });
   }
 
   private saveState(previous: AutomationState, state: AutomationState): void {
-    const { sessions, snapshot, ...row } = state;
-    this.database.update(automationState).set(row).run();
+    this.queries.updateState.run(state);
 
-    if (snapshot === previous.snapshot) return;
+    if (state.snapshot === previous.snapshot) return;
     this.database.delete(restoreSnapshot).run();
-    if (snapshot) {
+    if (state.snapshot) {
       this.database
         .insert(restoreSnapshot)
-        .values({ ...snapshot, id: SINGLE_ROW_ID })
+        .values({ ...state.snapshot, id: SINGLE_ROW_ID })
         .run();
     }
   }

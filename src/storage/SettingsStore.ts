@@ -1,31 +1,40 @@
 import type { Settings } from '@/domain/settings';
 
-import { type Database, requireRow } from './database';
+import { createPlaceholders, type Database, requireRow } from './database';
 import { settings } from './schema';
 
-const { onboardingDone, manualOverrideUntilExit, lastWakeups } = settings;
-
-export class SettingsStore {
-  constructor(private readonly database: Database) {}
-
-  getSettings(): Settings {
-    const row = this.database
+function prepareQueries(database: Database) {
+  const { onboardingDone, manualOverrideUntilExit, lastWakeups } = settings;
+  return {
+    selectSettings: database
       .select({ onboardingDone, manualOverrideUntilExit })
       .from(settings)
-      .get();
-    return requireRow(row, settings);
+      .prepare(),
+    selectWakeups: database.select({ lastWakeups }).from(settings).prepare(),
+    updateWakeups: database.update(settings).set(createPlaceholders({ lastWakeups })).prepare(),
+  };
+}
+
+export class SettingsStore {
+  private readonly queries: ReturnType<typeof prepareQueries>;
+
+  constructor(private readonly database: Database) {
+    this.queries = prepareQueries(database);
   }
 
-  getWakeupTimes(): number[] {
-    const row = this.database.select({ lastWakeups }).from(settings).get();
-    return requireRow(row, settings).lastWakeups;
+  getSettings(): Settings {
+    return requireRow(this.queries.selectSettings.get(), settings);
   }
 
   updateSettings(changes: Partial<Settings>): void {
     this.database.update(settings).set(changes).run();
   }
 
-  setWakeupTimes(wakeupTimes: number[]): void {
-    this.database.update(settings).set({ lastWakeups: wakeupTimes }).run();
+  getWakeupTimes(): number[] {
+    return requireRow(this.queries.selectWakeups.get(), settings).lastWakeups;
+  }
+
+  setWakeupTimes(lastWakeups: number[]): void {
+    this.queries.updateWakeups.run({ lastWakeups });
   }
 }
