@@ -11,6 +11,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 
 import { EVENT_CAUSES, EVENT_REASONS } from '@/domain/activity';
+import type { Movement } from '@/domain/automation/checkInterval';
 import { RING_THROUGH_STATES } from '@/domain/automation/state';
 import { RINGER_MODES } from '@/domain/ringerMode';
 import {
@@ -125,6 +126,7 @@ export const automationState = sqliteTable(
     pendingEnterIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     nextPositionCheckAt: integer(),
     lastWifiPositionCheckAt: integer(),
+    lastMovement: text({ mode: 'json' }).$type<Movement>(),
     /** `null` when Android may have dropped the geofences. */
     registeredGeofenceIds: text({ mode: 'json' }).$type<string[]>().default([]),
   },

@@ -1,11 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '../duration';
 import type { Trigger } from '../trigger';
 import { getWatchedZones, isLocationZone, type Zone } from '../zone';
+import { detectMovement, getCheckIntervalMs, MAX_CHECK_INTERVAL_MS } from './checkInterval';
 import { getHoldDeadline, isDue } from './session';
 import type { AutomationState, RunContext } from './state';
 
-const SESSION_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
-const IDLE_CHECK_INTERVAL_MS = 30 * MINUTE_MS;
 const MIN_WIFI_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 /** Retries a failed write and detects what Android does not report, such as a granted permission. */
 const MAX_RUN_INTERVAL_MS = 30 * MINUTE_MS;
@@ -31,11 +30,16 @@ export function schedulePositionCheck(
     return { ...state, nextPositionCheckAt: null };
   }
   if (trigger.type === 'positionResult') {
-    const isInZone = state.sessions.some((session) => isLocationZone(session.zone));
-    const intervalMs = isInZone ? SESSION_CHECK_INTERVAL_MS : IDLE_CHECK_INTERVAL_MS;
-    return { ...state, nextPositionCheckAt: now + intervalMs };
+    const lastMovement = detectMovement(state.lastMovement, trigger.position, zones, now);
+    return {
+      ...state,
+      lastMovement,
+      nextPositionCheckAt: now + getCheckIntervalMs(lastMovement, now),
+    };
   }
-  if (state.nextPositionCheckAt === null || POSITION_CHECK_TRIGGERS.includes(trigger.type)) {
+  // A time further away than the longest interval means that the clock was set back.
+  const isScheduled = (state.nextPositionCheckAt ?? Infinity) <= now + MAX_CHECK_INTERVAL_MS;
+  if (!isScheduled || POSITION_CHECK_TRIGGERS.includes(trigger.type)) {
     return { ...state, nextPositionCheckAt: now };
   }
   const sinceWifiCheckMs = now - (state.lastWifiPositionCheckAt ?? -Infinity);

@@ -2,6 +2,7 @@ import type { DeviceState } from '../deviceState';
 import type { RingerMode } from '../ringerMode';
 import type { Trigger } from '../trigger';
 import type { Zone } from '../zone';
+import type { Movement } from './checkInterval';
 
 /** One active stay in a zone. */
 export type Session = {
@@ -41,6 +42,7 @@ export type AutomationState = {
   /** `null` while there is no location zone to observe. */
   nextPositionCheckAt: number | null;
   lastWifiPositionCheckAt: number | null;
+  lastMovement: Movement | null;
 };
 
 /** The inputs of one run, other than the `AutomationState`. */

@@ -25,6 +25,7 @@ CREATE TABLE `automation_state` (
 	`pendingEnterIds` text DEFAULT '[]' NOT NULL,
 	`nextPositionCheckAt` integer,
 	`lastWifiPositionCheckAt` integer,
+	`lastMovement` text,
 	`registeredGeofenceIds` text DEFAULT '[]',
 	CONSTRAINT "automation_state_id" CHECK("automation_state"."id" = 1),
 	CONSTRAINT "automation_state_manual_mode" CHECK("automation_state"."manualMode" in ('normal', 'vibrate', 'silent')),
