@@ -1,15 +1,130 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { KeyboardAvoidingArea } from '@/components/ui/KeyboardAvoidingArea';
+import { Text } from '@/components/ui/Text';
+import { CommonFields } from '@/components/zones/editor/CommonFields';
+import { DeleteZoneButton } from '@/components/zones/editor/DeleteZoneButton';
+import { DiscardDialog } from '@/components/zones/editor/DiscardDialog';
+import { SaveFooter } from '@/components/zones/editor/SaveFooter';
+import { ZoneEditorLoader } from '@/components/zones/editor/ZoneEditorLoader';
+import { EditorMap } from '@/components/zones/location/EditorMap';
+import { EditorSheet } from '@/components/zones/location/EditorSheet';
+import { PlaceSearch } from '@/components/zones/location/PlaceSearch';
+import { PresenceBadge } from '@/components/zones/location/PresenceBadge';
+import { RadiusField } from '@/components/zones/location/RadiusField';
+import { SEARCH_BAR_HEIGHT, SearchBar, SearchButton } from '@/components/zones/location/SearchBar';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/tokens';
+import type { AddressResult } from '@/device/AddressSearch';
+import { getDisplayedRadiusM } from '@/domain/zoneForm';
+import { useZoneCenter } from '@/hooks/useZoneCenter';
+import { useZoneEditor, type ZoneEditorData } from '@/hooks/useZoneEditor';
 import type { RootScreenProps } from '@/navigation/routes';
 
+/** In a window shorter than this, in dp, the sheet starts collapsed to leave room for the map. */
+const TALL_WINDOW_HEIGHT = 760;
+
 export function LocationZoneEditorScreen({
-  navigation,
+  route,
 }: RootScreenProps<'LocationZoneEditor'>): ReactElement {
   return (
-    <Screen>
-      <ScreenHeader title="New zone" subtitle="A circle on the map" onBack={navigation.goBack} />
-    </Screen>
+    <ZoneEditorLoader type="location" zoneId={route.params?.zoneId} Editor={LocationZoneEditor} />
+  );
+}
+
+function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
+  const { initialValues, status } = editorData;
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const [isSheetExpanded, setIsSheetExpanded] = useState(windowHeight >= TALL_WINDOW_HEIGHT);
+  const [sheetHeight, setSheetHeight] = useState(windowHeight / 2);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const expandSheet = () => setIsSheetExpanded(true);
+  const closeSearch = () => setIsSearchOpen(false);
+
+  const editor = useZoneEditor(editorData, isSearchOpen ? closeSearch : undefined);
+  const { control } = editor.form;
+  const zoneCenter = useZoneCenter(control, status);
+  const { center, searchResult, userPosition } = zoneCenter;
+  const [radius, mode, isEnabled] = useWatch({ control, name: ['radiusM', 'mode', 'enabled'] });
+  const radiusM = getDisplayedRadiusM(String(radius));
+  const circle = center && { id: 'editedZone', ...center, radiusM, mode, isEnabled };
+
+  function selectSearchResult(result: AddressResult): void {
+    zoneCenter.selectSearchResult(result);
+    closeSearch();
+  }
+
+  const sheetHeader = (
+    <View className="min-h-touch flex-row items-center gap-3">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {initialValues.id ? 'Edit zone' : 'New zone'}
+        </Text>
+        {circle && userPosition && <PresenceBadge circle={circle} userPosition={userPosition} />}
+      </View>
+      {editor.deleteZone && (
+        <DeleteZoneButton zoneName={initialValues.name} onDelete={editor.deleteZone} />
+      )}
+    </View>
+  );
+  const expandButton = (
+    <Button isCompact variant="tonal" icon="chevron-up" label="Details" onPress={expandSheet} />
+  );
+
+  return (
+    <KeyboardAvoidingArea>
+      <EditorMap
+        zoneCenter={zoneCenter}
+        circle={circle}
+        padding={{ top: insets.top + SEARCH_BAR_HEIGHT, bottom: sheetHeight }}
+        isCovered={isSearchOpen}
+      />
+      {isSearchOpen ? (
+        <PlaceSearch
+          query={query}
+          onQueryChange={setQuery}
+          onSelect={selectSearchResult}
+          onClose={closeSearch}
+        />
+      ) : (
+        <>
+          <View className="absolute inset-x-0 top-0">
+            <SearchBar backLabel="Back" onBack={navigation.goBack}>
+              <SearchButton placeName={searchResult?.label} onPress={() => setIsSearchOpen(true)} />
+            </SearchBar>
+          </View>
+          <EditorSheet
+            summary={
+              <>
+                {sheetHeader}
+                <RadiusField control={control} />
+              </>
+            }
+            details={
+              <CommonFields
+                isCompact
+                control={control}
+                hasDndAccess={status.permissions.dndAccess}
+                onNameFocus={expandSheet}
+              />
+            }
+            footer={
+              <SaveFooter editor={editor} secondaryButton={!isSheetExpanded && expandButton} />
+            }
+            isExpanded={isSheetExpanded}
+            onExpandedChange={setIsSheetExpanded}
+            onHeightChange={setSheetHeight}
+          />
+        </>
+      )}
+      <DiscardDialog exit={editor.exit} />
+    </KeyboardAvoidingArea>
   );
 }

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
+export const SHEET_HANDLE_HEIGHT = 24;
+
 /** The `backgroundComponent` of every bottom sheet. */
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const { shadows } = useTheme();
@@ -18,7 +20,7 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactEle
 /** The `handleComponent` of every bottom sheet. */
 export function SheetHandle(): ReactElement {
   return (
-    <View className="items-center py-2.5">
+    <View className="items-center justify-center" style={{ height: SHEET_HANDLE_HEIGHT }}>
       <View className="h-1 w-10 rounded-full bg-track" />
     </View>
   );

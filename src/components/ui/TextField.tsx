@@ -1,7 +1,8 @@
-import { type ComponentType, type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FONT_FAMILIES, SIZES, TYPE_SCALE } from '@/constants/tokens';
+import { countCharacters } from '@/domain/text';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FieldError } from './FieldError';
@@ -17,13 +18,15 @@ type TextFieldProps = Omit<TextInputProps, 'className' | 'style'> & {
   /** Shown while there is no `error`. */
   hint?: string;
   error?: string;
-  /** Replaces TextInput, for example with BottomSheetTextInput. */
-  InputComponent?: ComponentType<TextInputProps>;
+  /** Marks the field as invalid when its message is displayed elsewhere. */
+  isInvalid?: boolean;
+  /** Follows the value, such as "m". `label` names the unit for screen readers. */
+  unit?: string;
   ref?: Ref<TextInput>;
 };
 
-function getBorderClass(hasError: boolean, isFocused: boolean): string {
-  if (hasError) return 'border-danger';
+function getBorderClass(isInvalid: boolean, isFocused: boolean): string {
+  if (isInvalid) return 'border-danger';
   return isFocused ? 'border-primary-bright' : 'border-border';
 }
 
@@ -34,7 +37,8 @@ export function TextField({
   counterLimit,
   hint,
   error,
-  InputComponent = TextInput,
+  isInvalid = Boolean(error),
+  unit,
   multiline,
   onFocus,
   onBlur,
@@ -42,6 +46,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const characterCount = countCharacters(value);
   const layoutClass = multiline ? '' : 'flex-row items-center';
 
   return (
@@ -52,9 +57,9 @@ export function TextField({
         </Text>
       )}
       <View
-        className={`rounded-input border bg-card ${layoutClass} ${getBorderClass(Boolean(error), isFocused)}`}
+        className={`rounded-input border bg-card ${layoutClass} ${getBorderClass(isInvalid, isFocused)}`}
       >
-        <InputComponent
+        <TextInput
           aria-label={label}
           value={value}
           multiline={multiline}
@@ -73,17 +78,23 @@ export function TextField({
           style={[
             styles.input,
             multiline ? styles.multiline : styles.singleLine,
+            unit !== undefined && styles.beforeUnit,
             { color: colors.foreground },
           ]}
           {...inputProps}
         />
+        {unit !== undefined && (
+          <Text aria-hidden tone="muted" className="pr-4">
+            {unit}
+          </Text>
+        )}
         {counterLimit !== undefined && (
           <Text
             variant="secondary"
-            tone={value.length > counterLimit ? 'danger' : 'muted'}
+            tone={characterCount > counterLimit ? 'danger' : 'muted'}
             className={`pr-4 ${multiline ? 'self-end pb-3' : ''}`}
           >
-            {`${value.length}/${counterLimit}`}
+            {`${characterCount}/${counterLimit}`}
           </Text>
         )}
       </View>
@@ -97,7 +108,6 @@ export function TextField({
   );
 }
 
-// On Android, class names do not apply to an `InputComponent` from another library.
 const styles = StyleSheet.create({
   input: {
     fontFamily: FONT_FAMILIES.semibold,
@@ -109,5 +119,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   singleLine: { flex: 1, minWidth: 0, minHeight: SIZES.touch },
+  beforeUnit: { paddingRight: 4, textAlign: 'right' },
   multiline: { height: 180, lineHeight: TYPE_SCALE.lead.lineHeight, textAlignVertical: 'top' },
 });

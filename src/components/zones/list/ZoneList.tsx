@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { AutomationStatus } from '@/domain/automation/status';
+import { isLocationZone, type Zone } from '@/domain/zone';
+import { useContentPadding } from '@/hooks/useContentPadding';
+
+import { OVERVIEW_MAP_HEIGHT, OverviewMap } from './OverviewMap';
+import { ZoneRow, type ZoneState } from './ZoneRow';
+import { ZonesBanner } from './ZonesBanner';
+
+const ROW_HEIGHT = 74;
+
+type ZoneListProps = { zones: readonly Zone[]; status: AutomationStatus };
+
+function getZoneState(zone: Zone, status: AutomationStatus): ZoneState {
+  if (zone.enabled && status.isPaused) return 'paused';
+  return status.sessions.some((session) => session.zone.id === zone.id) ? 'active' : 'idle';
+}
+
+export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
+  const contentPadding = useContentPadding();
+  const locationZones = zones.filter(isLocationZone);
+
+  return (
+    <FlashList
+      data={zones}
+      extraData={status}
+      keyExtractor={(zone) => zone.id}
+      renderItem={({ item }) => <ZoneRow zone={item} state={getZoneState(item, status)} />}
+      ListHeaderComponent={
+        <View className="gap-stack">
+          <ZonesBanner zones={zones} status={status} />
+          {locationZones.length > 0 && <OverviewMap zones={locationZones} />}
+        </View>
+      }
+      // The default would scroll a banner or a map that appears above the rows out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+export function ZoneListSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={OVERVIEW_MAP_HEIGHT} />
+      <Skeleton height={ROW_HEIGHT} count={3} />
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SHEET_HANDLE_HEIGHT, SheetBackground, SheetHandle } from '@/components/ui/SheetSurface';
+import { SIZES } from '@/constants/tokens';
+
+/** The height in dp below the status bar that the sheet leaves to the search bar and the map. */
+const MIN_TOP_CLEARANCE = 180;
+/** A horizontal drag belongs to the slider, so the sheet follows only vertical ones. */
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
+
+type EditorSheetProps = {
+  /** The part that stays visible when the sheet is collapsed. */
+  summary: ReactNode;
+  details: ReactNode;
+  /** Pinned below the sheet. */
+  footer: ReactNode;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+  /** Reports the height in dp that the sheet and the footer cover. */
+  onHeightChange: (height: number) => void;
+};
+
+/** A non-modal sheet above the map. Its parent fills the window and avoids the keyboard. */
+export function EditorSheet({
+  summary,
+  details,
+  footer,
+  isExpanded,
+  onExpandedChange,
+  onHeightChange,
+}: EditorSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  // The initial heights are those at the default font scale, until the first layout.
+  const [summaryHeight, setSummaryHeight] = useState(120);
+  const [detailsHeight, setDetailsHeight] = useState(200);
+  const [footerHeight, setFooterHeight] = useState(insets.bottom + 96);
+
+  const maxHeight = windowHeight - insets.top - MIN_TOP_CLEARANCE - footerHeight;
+  const expandedHeight = Math.min(SHEET_HANDLE_HEIGHT + summaryHeight + detailsHeight, maxHeight);
+  // The two snap points must differ, also when large text makes the summary fill the sheet.
+  const collapsedHeight = Math.min(SHEET_HANDLE_HEIGHT + summaryHeight, expandedHeight - 1);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, expandedHeight],
+    [collapsedHeight, expandedHeight],
+  );
+  const coveredHeight = (isExpanded ? expandedHeight : collapsedHeight) + footerHeight;
+
+  useEffect(() => onHeightChange(coveredHeight), [coveredHeight, onHeightChange]);
+
+  function handleSnap(index: number): void {
+    if (index === 0) scrollViewRef.current?.scrollTo({ y: 0 });
+    onExpandedChange(index === 1);
+  }
+
+  return (
+    <>
+      <View style={styles.container}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          android_keyboardInputMode="adjustResize"
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          activeOffsetY={DRAG_THRESHOLD}
+          failOffsetX={DRAG_THRESHOLD}
+          index={isExpanded ? 1 : 0}
+          snapPoints={snapPoints}
+          topInset={insets.top}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onChange={handleSnap}
+        >
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+            <View
+              className="px-gutter pb-1"
+              onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
+            >
+              {summary}
+            </View>
+            <View
+              className="gap-1 px-gutter pt-1"
+              onLayout={({ nativeEvent }) => setDetailsHeight(nativeEvent.layout.height)}
+            >
+              {details}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      <View
+        className="border-t border-border bg-sheet px-gutter pt-2"
+        style={{ paddingBottom: insets.bottom + SIZES.stack }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1, pointerEvents: 'box-none' } });
