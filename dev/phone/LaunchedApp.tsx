@@ -2,6 +2,7 @@ import { memo, type ReactElement, useCallback } from 'react';
 
 import { AppLoader } from '@/AppLoader';
 
+import { SchematicZoneMap } from '../map/SchematicZoneMap';
 import type { Simulator } from '../simulator/Simulator';
 import { PhoneInsetsProvider } from './PhoneInsetsProvider';
 
@@ -14,7 +15,7 @@ export const LaunchedApp = memo(function LaunchedApp({
   return (
     <AppLoader
       loadServices={loadServices}
-      MapComponent={null}
+      MapComponent={SchematicZoneMap}
       InsetsProvider={PhoneInsetsProvider}
     />
   );
