@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
+import type { SettingsPage } from '@/device/PermissionControl';
 import type { AutomationStatus } from '@/domain/automation/status';
 import {
   AUTO_REVOKE_WARNING,
@@ -46,4 +47,9 @@ export function useFixWarningMutation({
 export function useOpenAppSettingsMutation(): UseMutationResult<void, Error, void> {
   const { health } = useServices();
   return useMutation({ mutationFn: () => health.openSettingsPage('appDetails') });
+}
+
+export function useOpenSettingsPageMutation(): UseMutationResult<void, Error, SettingsPage> {
+  const { health } = useServices();
+  return useMutation({ mutationFn: (page) => health.openSettingsPage(page) });
 }

@@ -7,6 +7,12 @@ export type TabParamList = {
   Activity: undefined;
 };
 
+export type OnboardingParamList = {
+  ZonesPanel: undefined;
+  RestoringPanel: undefined;
+  PermissionsPanel: undefined;
+};
+
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

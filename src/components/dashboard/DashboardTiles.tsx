@@ -76,11 +76,11 @@ function CountTile({ icon, title, count, onPress }: TileProps & { count: number 
     <TileCard label={`${title}, ${count}`} onPress={onPress}>
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} />
-        <View className="flex-1">
-          <Text variant="heading">{count}</Text>
+        <View className="flex-1 flex-col-reverse">
           <Text variant="secondary" tone="muted">
             {title}
           </Text>
+          <Text variant="heading">{count}</Text>
         </View>
       </View>
     </TileCard>
