@@ -42,3 +42,25 @@ describe('listContacts', () => {
     expect(app.services.contacts.listContacts().map(({ name }) => name)).toEqual(['école', 'Vet']);
   });
 });
+
+describe('pickContact', () => {
+  it.each([
+    ['a repeat of a number in another format', '+44 (0)7400-123456'],
+    ['a value that is no phone number', '*#06#'],
+  ])('omits %s', async (_, secondNumber) => {
+    const app = await createTestApp();
+    app.device.contactPicker.respondToPicker = async () => ({
+      status: 'picked',
+      name: 'Daycare',
+      numbers: [
+        { label: 'Mobile', number: '07400 123456' },
+        { label: null, number: secondNumber },
+      ],
+    });
+
+    expect(await app.services.contacts.pickContact()).toEqual({
+      status: 'picked',
+      choices: [{ name: 'Daycare', number: '+44 7400 123456', label: 'Mobile', isSaved: false }],
+    });
+  });
+});

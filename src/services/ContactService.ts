@@ -1,9 +1,16 @@
-import type { ContactPickResult } from '@/device/ContactPicker';
-import type { ImportantContact } from '@/domain/contact';
+import type { PickedNumber } from '@/device/ContactPicker';
+import { getPickedContactName, type ImportantContact } from '@/domain/contact';
 import { type ContactInput, type ContactSchema, createContactSchema } from '@/domain/contactSchema';
+import { getMatchKey, normalizePhoneNumber } from '@/domain/phoneNumber';
 import { parseInput } from '@/domain/validation';
 
 import type { Dependencies } from './dependencies';
+
+/** One number of a picked contact, as input for `addContact`. */
+export type NumberChoice = ContactInput & { label: string | null; isSaved: boolean };
+
+export type PickOutcome =
+  { status: 'picked'; choices: NumberChoice[] } | { status: 'cancelled' | 'denied' };
 
 export class ContactService {
   constructor(private readonly dependencies: Dependencies) {}
@@ -50,7 +57,27 @@ export class ContactService {
     this.dependencies.notifyChange();
   }
 
-  pickContact(): Promise<ContactPickResult> {
-    return this.dependencies.device.contactPicker.pickContact();
+  /** Opens the system picker, and stores nothing. */
+  async pickContact(): Promise<PickOutcome> {
+    const result = await this.dependencies.device.contactPicker.pickContact();
+    if (result.status !== 'picked') return result;
+    return { status: 'picked', choices: this.listNumberChoices(result.name, result.numbers) };
+  }
+
+  /** Omits invalid numbers, and repeats: messaging apps store a number again in their own format. */
+  private listNumberChoices(name: string, pickedNumbers: PickedNumber[]): NumberChoice[] {
+    const { device, stores } = this.dependencies;
+    const choicesByKey = new Map<string, NumberChoice>();
+    for (const { label, number } of pickedNumbers) {
+      const normalized = normalizePhoneNumber(number, device.calls.getRegionCode());
+      if (normalized === null || choicesByKey.has(getMatchKey(normalized.number))) continue;
+      choicesByKey.set(getMatchKey(normalized.number), {
+        name: getPickedContactName(name, normalized.displayNumber),
+        number: normalized.displayNumber,
+        label,
+        isSaved: stores.contacts.findContactByNumber(normalized.number) !== undefined,
+      });
+    }
+    return [...choicesByKey.values()];
   }
 }

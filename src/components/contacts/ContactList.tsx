@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { showToast } from '@/components/ui/Toast';
+import type { ImportantContact } from '@/domain/contact';
+import { formatCount } from '@/domain/text';
+import { useDeleteContactMutation, useRestoreContactMutation } from '@/hooks/useContacts';
+import { useContentPadding } from '@/hooks/useContentPadding';
+
+import { ContactRow } from './ContactRow';
+import { ContactSheet } from './ContactSheet';
+
+type ContactListProps = {
+  contacts: ImportantContact[];
+  /** Scrolls with the list. */
+  header: ReactNode;
+};
+
+export function ContactList({ contacts, header }: ContactListProps): ReactElement {
+  const { paddingHorizontal } = useContentPadding();
+  const { mutate: restoreContact } = useRestoreContactMutation();
+  const deleteMutation = useDeleteContactMutation((contact) =>
+    showToast({
+      message: `${contact.name} deleted`,
+      action: { label: 'Undo', onPress: () => restoreContact(contact) },
+    }),
+  );
+  const [selectedContact, setSelectedContact] = useState<ImportantContact | null>(null);
+  const [swipedContactId, setSwipedContactId] = useState<string | null>(null);
+
+  function deleteContact(contact: ImportantContact): void {
+    setSelectedContact(null);
+    setSwipedContactId(null);
+    deleteMutation.mutate(contact);
+  }
+
+  function updateSwipedContact(contactId: string, isSwiped: boolean): void {
+    if (isSwiped) setSwipedContactId(contactId);
+    // A row also closes because another one was swiped, which must stay open.
+    else setSwipedContactId((currentId) => (currentId === contactId ? null : currentId));
+  }
+
+  return (
+    <>
+      <FlashList
+        data={contacts}
+        keyExtractor={(contact) => contact.id}
+        renderItem={({ item: contact }) => (
+          <View className="pb-stack">
+            <ContactRow
+              contact={contact}
+              isSwiped={contact.id === swipedContactId}
+              onSwipedChange={(isSwiped) => updateSwipedContact(contact.id, isSwiped)}
+              onSelect={() => setSelectedContact(contact)}
+              onDelete={() => deleteContact(contact)}
+            />
+          </View>
+        )}
+        // The default keeps the visible rows in position, which hides a new first contact.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal }}
+        ListHeaderComponent={
+          <View className="gap-stack pb-2">
+            {header}
+            <SectionLabel>{formatCount(contacts.length, 'contact')}</SectionLabel>
+          </View>
+        }
+      />
+      {selectedContact && (
+        <ContactSheet
+          contact={selectedContact}
+          onDelete={() => deleteContact(selectedContact)}
+          onClose={() => setSelectedContact(null)}
+        />
+      )}
+    </>
+  );
+}
