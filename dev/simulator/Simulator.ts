@@ -3,19 +3,19 @@ import type { SystemScreen } from '@test/fakes/FakePermissionControl';
 
 import type { ContactPickResult } from '@/device/ContactPicker';
 import type { MailDraft } from '@/device/MailComposer';
-import { getPresence } from '@/domain/geometry';
+import { getPresence, type Position } from '@/domain/geometry';
 import { isLocationZone, type Zone } from '@/domain/zone';
 import type { Services } from '@/services/createServices';
 
-import { createPosition } from '../sampleData';
+import { createPosition, DESK_POSITION } from '../sampleData';
 import { createPhone, type Phone, type PhoneOptions } from './createPhone';
 import { findPositionOutside, leaveWifi, movePhone } from './movement';
 
-/** How the app was last started, or `closed` while its UI is not running. */
-export type LaunchMode = 'normal' | 'closed' | 'ios' | 'databaseError' | 'unexpectedError';
+/** A condition under which the app shows a notice, a loading state or an error state. */
+export type AppFault = 'ios' | 'databaseError' | 'unexpectedError' | 'readError' | 'slowRead';
 
 /** System UI that the app has opened and is waiting for. */
-export type SystemRequest =
+type SystemRequest =
   | { type: 'settings'; screen: SystemScreen; close: () => void }
   | { type: 'contactPicker'; close: (result: ContactPickResult) => void }
   | { type: 'mailComposer'; draft: MailDraft; close: () => void };
@@ -29,11 +29,12 @@ declare global {
 
 /** The observable state of the preview: a simulated phone and what its display shows. */
 export class Simulator {
-  launchMode: LaunchMode = 'normal';
+  appFault: AppFault | null = null;
   launchCount = 0;
   systemRequest: SystemRequest | null = null;
   /** Whether simulated time follows real time. */
   isClockRunning = true;
+  private positionWithoutFix = DESK_POSITION;
   private resumePositionRequests: (() => void) | null = null;
   private unsubscribeFromServices = () => {};
   private revision = 0;
@@ -50,6 +51,15 @@ export class Simulator {
 
   get services(): Services {
     return this.device.process.getServices();
+  }
+
+  get hasFix(): boolean {
+    return this.device.location.position !== null;
+  }
+
+  /** Where the phone physically is, with or without a fix. */
+  private get position(): Position {
+    return this.device.location.position ?? this.positionWithoutFix;
   }
 
   get isFixSlow(): boolean {
@@ -89,27 +99,33 @@ export class Simulator {
   async resetPhone(options?: PhoneOptions): Promise<void> {
     this.setFixSlow(false);
     this.phone = await createPhone(options);
+    this.appFault = null;
     this.connectSystemUi();
     this.launchApp();
   }
 
-  launchApp(mode: Exclude<LaunchMode, 'closed'> = 'normal'): void {
+  launchApp(): void {
     this.unsubscribeFromServices();
     this.unsubscribeFromServices = this.device.openApp().subscribe(this.notifyChange);
     // The navigator would otherwise treat the previous launch's URL as a deep link.
     if (this.launchCount > 0) history.replaceState(null, '', '/');
     this.launchCount += 1;
-    this.setLaunchMode(mode);
+    this.systemRequest = null;
+    this.notifyChange();
   }
 
-  killApp(): Promise<void> {
-    this.setLaunchMode('closed');
-    return this.runAction(() => this.device.killProcess());
+  /** A fault restarts the app. `null` does not, so that "Try again" is what recovers it. */
+  setAppFault(fault: AppFault | null): void {
+    // A pending read never settles, so only a restart ends it.
+    const shouldRestart = fault !== null || this.appFault === 'slowRead';
+    this.appFault = fault;
+    if (shouldRestart) this.launchApp();
+    else this.notifyChange();
   }
 
-  rebootPhone(): Promise<void> {
-    this.setLaunchMode('closed');
-    return this.runAction(() => this.device.bootDevice());
+  setFixAvailable(isAvailable: boolean): Promise<void> {
+    this.positionWithoutFix = this.position;
+    return this.runAction(() => movePhone(this.device, isAvailable ? this.position : null));
   }
 
   /** While `isSlow`, position requests stay pending. */
@@ -122,15 +138,14 @@ export class Simulator {
   /** Returns whether the phone is physically in `zone`, whatever the app has detected. */
   isInZone(zone: Zone): boolean {
     if (zone.type === 'wifi') return this.device.wifi.ssids.includes(zone.ssid);
-    const { position } = this.device.location;
-    return position !== null && getPresence(zone, position) === 'inside';
+    return getPresence(zone, this.position) === 'inside';
   }
 
   /** Walks into a location zone, or connects to the network of a Wi-Fi zone. */
   enterZone(zoneName: string): Promise<void> {
     const zone = this.getZone(zoneName);
     if (zone.type === 'wifi') return this.runAction(() => this.device.connectWifi(zone.ssid));
-    return this.runAction(() => movePhone(this.device, createPosition(zone)));
+    return this.walkTo(createPosition(zone));
   }
 
   /** Walks out of a location zone without entering another, or disconnects from a Wi-Fi zone. */
@@ -140,8 +155,7 @@ export class Simulator {
 
     const locationZones = this.services.zones.listZones().filter(isLocationZone);
     const avoidedZones = locationZones.filter((other) => other === zone || !this.isInZone(other));
-    const position = findPositionOutside(createPosition(zone), avoidedZones);
-    return this.runAction(() => movePhone(this.device, position));
+    return this.walkTo(findPositionOutside(this.position, avoidedZones));
   }
 
   private getZone(zoneName: string): Zone {
@@ -150,10 +164,9 @@ export class Simulator {
     return zone;
   }
 
-  private setLaunchMode(mode: LaunchMode): void {
-    this.launchMode = mode;
-    this.systemRequest = null;
-    this.notifyChange();
+  private walkTo(position: Position): Promise<void> {
+    this.positionWithoutFix = position;
+    return this.runAction(() => movePhone(this.device, this.hasFix ? position : null));
   }
 
   private connectSystemUi(): void {

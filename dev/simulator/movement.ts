@@ -29,3 +29,7 @@ export function findPositionOutside(origin: Position, circles: readonly Circle[]
   if (isOutside) return origin;
   return findPositionOutside(createPosition(offsetCoordinates(origin, 0, STEP_LENGTH_M)), circles);
 }
+
+export function isGeofenceDeliveryEnabled(device: FakeDevice): boolean {
+  return device.shouldDeliverEvent({ type: 'geofenceEnter', geofenceId: '' });
+}

@@ -9,6 +9,7 @@ import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './viewports';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 /** Covers layout passes and the animations that ignore reduced motion, such as a toast's. */
 const SETTLE_DELAY_MS = 300;
+const HIDE_SIMULATOR_BUTTON_CSS = '[data-testid="simulator-button"] { visibility: hidden; }';
 
 /** Opens the preview, brings it into the state, and waits until that state is visible. */
 type ArrangeState = (fixtures: { preview: Preview; page: Page }) => Promise<void>;
@@ -46,7 +47,10 @@ function declareCapture(
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_DELAY_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`) });
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`),
+        style: HIDE_SIMULATOR_BUTTON_CSS,
+      });
     }
     await preview.checkAccessibility();
 
