@@ -21,6 +21,9 @@ module.exports = {
   ],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/setup/emptyModule.ts',
+    // Metro bundles this source. The CommonJS build hides its callbacks from the worklets plugin.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
