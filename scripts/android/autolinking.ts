@@ -3,18 +3,21 @@ import assert from 'node:assert/strict';
 import { KOTLIN_PACKAGE } from './paths';
 import { runTool } from './runTool';
 
-type ExpoProject = { sourceDir: string; modules: { classifier: string }[] };
+type ExpoProject = { sourceDir: string; modules: { classifier: string }[]; packages: string[] };
 type ExpoResolution = { modules: { projects: ExpoProject[] }[] };
 type ReactNativeResolution = {
   dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
 };
 
 export function checkAutolinking(): void {
-  const expectedClassName = `${KOTLIN_PACKAGE}.SottoDeviceModule`;
-  const classNames = listExpoProjects().flatMap((project) =>
-    project.modules.map(({ classifier }) => classifier),
-  );
-  assert.ok(classNames.includes(expectedClassName), `${expectedClassName} is not autolinked`);
+  const classNames = listExpoProjects().flatMap((project) => [
+    ...project.modules.map(({ classifier }) => classifier),
+    ...project.packages,
+  ]);
+  for (const simpleName of ['SottoDeviceModule', 'SottoDevicePackage']) {
+    const expectedClassName = `${KOTLIN_PACKAGE}.${simpleName}`;
+    assert.ok(classNames.includes(expectedClassName), `${expectedClassName} is not autolinked`);
+  }
 }
 
 /** Returns the Gradle project directory of every autolinked library. */
