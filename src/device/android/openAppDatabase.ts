@@ -1,5 +1,5 @@
 import { drizzle, type ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
-import { openDatabaseSync } from 'expo-sqlite';
+import { openDatabaseSync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 const DATABASE_NAME = 'sotto.db';
 
@@ -12,5 +12,25 @@ export function openAppDatabase(): ExpoSQLiteDatabase {
     PRAGMA journal_mode = WAL;
     PRAGMA foreign_keys = ON;
   `);
+  cachePreparedStatements(connection);
   return drizzle(connection);
+}
+
+/**
+ * Makes `connection` prepare each SQL text once. Drizzle prepares a statement for every query and
+ * never finalizes it, and garbage collection does not either, so native memory would grow for the
+ * life of the process. Reuse is safe: expo-sqlite resets a statement before each execution, and
+ * Drizzle reads the rows synchronously.
+ *
+ * Only Drizzle may query `connection` afterwards: `runSync` and `getAllSync` finalize statements.
+ */
+function cachePreparedStatements(connection: SQLiteDatabase): void {
+  const prepareStatement = connection.prepareSync.bind(connection);
+  const statementsBySql = new Map<string, SQLiteStatement>();
+
+  connection.prepareSync = (sql) => {
+    const statement = statementsBySql.get(sql) ?? prepareStatement(sql);
+    statementsBySql.set(sql, statement);
+    return statement;
+  };
 }
