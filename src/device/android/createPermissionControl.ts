@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { type Permission, PermissionsAndroid } from 'react-native';
 
@@ -8,11 +9,8 @@ import type { PermissionKey } from '@/domain/permissions';
 
 import { SottoDevice } from '../../../modules/sotto-device';
 
-// Android ignores a request for precise location that does not include approximate location.
-const FOREGROUND_LOCATION: Permission[] = [
-  'android.permission.ACCESS_FINE_LOCATION',
-  'android.permission.ACCESS_COARSE_LOCATION',
-];
+const PRECISE_LOCATION: Permission[] = ['android.permission.ACCESS_FINE_LOCATION'];
+const APPROXIMATE_LOCATION: Permission[] = ['android.permission.ACCESS_COARSE_LOCATION'];
 const BACKGROUND_LOCATION: Permission[] = ['android.permission.ACCESS_BACKGROUND_LOCATION'];
 const NOTIFICATIONS: Permission[] = ['android.permission.POST_NOTIFICATIONS'];
 const PHONE_STATE: Permission[] = [
@@ -28,8 +26,8 @@ const SETTINGS_PAGE_OPENERS: Record<SettingsPage, () => Promise<void>> = {
 
 export function createPermissionControl(ringer: RingerControl): PermissionControl {
   const requesters: Record<PermissionKey, () => Promise<void>> = {
-    foregroundLocation: () => requestPermissions(FOREGROUND_LOCATION),
-    backgroundLocation: requestBackgroundLocation,
+    foregroundLocation: requestForegroundLocation,
+    backgroundLocation: () => requestPermissions(BACKGROUND_LOCATION),
     dndAccess: () => ringer.openPolicySettings(),
     batteryOptimization: () => SottoDevice.requestBatteryExemption(),
     notifications: () =>
@@ -41,7 +39,7 @@ export function createPermissionControl(ringer: RingerControl): PermissionContro
     async getStatuses() {
       const [foregroundLocation, backgroundLocation, phoneState, notifications] = await Promise.all(
         [
-          hasPermissions(FOREGROUND_LOCATION),
+          hasPermissions(PRECISE_LOCATION),
           hasPermissions(BACKGROUND_LOCATION),
           hasPermissions(PHONE_STATE),
           // Also covers Android 12 and earlier, where notifications are a setting, not a permission.
@@ -77,8 +75,15 @@ async function requestPermissions(
   if (Object.values(results).includes('never_ask_again')) await openSettings();
 }
 
-/** Android denies background location without a prompt until foreground location is granted. */
-async function requestBackgroundLocation(): Promise<void> {
-  await requestPermissions(FOREGROUND_LOCATION);
-  if (await hasPermissions(FOREGROUND_LOCATION)) await requestPermissions(BACKGROUND_LOCATION);
+/**
+ * Android 12 ignores a request for precise location that omits approximate location, which
+ * `PermissionsAndroid` does once that is granted. expo-location always requests both.
+ */
+async function requestForegroundLocation(): Promise<void> {
+  const hadApproximateLocation = await hasPermissions(APPROXIMATE_LOCATION);
+  const { android, canAskAgain } = await Location.requestForegroundPermissionsAsync();
+  if (android?.accuracy === 'fine') return;
+
+  // `canAskAgain` describes only approximate location, so a refused upgrade counts as final.
+  if (!canAskAgain || hadApproximateLocation) await SETTINGS_PAGE_OPENERS.appDetails();
 }
