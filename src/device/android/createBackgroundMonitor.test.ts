@@ -1,8 +1,13 @@
+import { dismissNotificationAsync } from 'expo-notifications';
+
 import { SottoDevice } from '../../../modules/sotto-device';
 import { createBackgroundMonitor } from './createBackgroundMonitor';
 
 jest.mock('../../../modules/sotto-device');
-jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  dismissNotificationAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -27,5 +32,11 @@ describe('createBackgroundMonitor', () => {
 
     expect(SottoDevice.cancelAlarm).toHaveBeenCalledTimes(1);
     expect(SottoDevice.setAlarm).not.toHaveBeenCalled();
+  });
+
+  it('resolves setFailureAlert while Android has not answered', async () => {
+    jest.mocked(dismissNotificationAsync).mockReturnValue(new Promise(() => {}));
+
+    await expect(createBackgroundMonitor().setFailureAlert(null)).resolves.toBeUndefined();
   });
 });

@@ -12,6 +12,12 @@ export function createBackgroundMonitor(): BackgroundMonitor {
     stopService: () => SottoDevice.stopService(),
     setAlarm: (timeMs) =>
       timeMs === null ? SottoDevice.cancelAlarm() : SottoDevice.setAlarm(timeMs),
-    setFailureAlert: failureAlert.setContent,
+    async setFailureAlert(content) {
+      // Not awaited: expo-notifications answers through a broadcast, which Android can delay, and
+      // the caller holds the automation's lock.
+      failureAlert.setContent(content).catch((error: unknown) => {
+        console.error('Update of the failure alert failed', error);
+      });
+    },
   };
 }

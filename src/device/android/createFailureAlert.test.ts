@@ -44,6 +44,14 @@ describe('createFailureAlert', () => {
     expect(listPostedAlerts()).toHaveLength(1);
   });
 
+  it('posts unchanged content once when the calls overlap', async () => {
+    const alert = createFailureAlert();
+
+    await Promise.all([alert.setContent(CONTENT), alert.setContent(CONTENT)]);
+
+    expect(listPostedAlerts()).toHaveLength(1);
+  });
+
   it('replaces the alert when the content changes', async () => {
     const alert = createFailureAlert();
 

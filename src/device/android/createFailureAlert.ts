@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 
 import type { NotificationContent } from '@/device/BackgroundMonitor';
@@ -8,6 +9,7 @@ const NOTIFICATION_ID = 'modeChangeFailure';
 type FailureAlert = { setContent(content: NotificationContent | null): Promise<void> };
 
 export function createFailureAlert(): FailureAlert {
+  const mutex = new Mutex();
   // Undefined until the first call, because an earlier process may have left an alert.
   let shownContentJson: string | undefined;
 
@@ -21,17 +23,17 @@ export function createFailureAlert(): FailureAlert {
     }),
   });
 
-  return {
-    async setContent(content) {
-      // Every run repeats the content; posting it again would bring back a dismissed alert.
-      const contentJson = JSON.stringify(content);
-      if (contentJson === shownContentJson) return;
+  async function updateAlert(content: NotificationContent | null): Promise<void> {
+    // Every run repeats the content; posting it again would bring back a dismissed alert.
+    const contentJson = JSON.stringify(content);
+    if (contentJson === shownContentJson) return;
 
-      if (content) await showAlert(content);
-      else await Notifications.dismissNotificationAsync(NOTIFICATION_ID);
-      shownContentJson = contentJson;
-    },
-  };
+    if (content) await showAlert(content);
+    else await Notifications.dismissNotificationAsync(NOTIFICATION_ID);
+    shownContentJson = contentJson;
+  }
+
+  return { setContent: (content) => mutex.runExclusive(() => updateAlert(content)) };
 }
 
 async function showAlert({ title, body }: NotificationContent): Promise<void> {
