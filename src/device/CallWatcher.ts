@@ -1,6 +1,10 @@
 import type { CallState } from '@/domain/deviceState';
 
-/** Each change of the call state is delivered as a `call` trigger. */
+/**
+ * A change of the call status or number is delivered as a `call` trigger, but only between
+ * `BackgroundMonitor.startService` and `stopService`. In that period it also arrives after a process
+ * death or a refused start. A ringing call can be reported without its number first.
+ */
 export interface CallWatcher {
   /** Returns `idle` without the phone-state permission. */
   getState(): CallState;
