@@ -149,7 +149,7 @@ describe('the zone filter', () => {
 
     await pressControl('radio', 'Studio');
 
-    expect(screen.getByText('Nothing for Studio yet')).toBeOnTheScreen();
+    expect(screen.getByText('No events for Studio')).toBeOnTheScreen();
   });
 
   it('selects All when the selected zone is deleted without events', async () => {

@@ -2,10 +2,11 @@ import { createTestApp, type TestApp } from '@test/createTestApp';
 import { DAYCARE_CONTACT } from '@test/fixtures';
 import { pressControl, renderApp } from '@test/renderApp';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { ContactPickResult } from '@/device/ContactPicker';
 
-const DAYCARE_LABEL = 'Daycare, +44 7400 123456';
+const DAYCARE_ROW = { name: /\+44 7400 123456/ };
 const MOBILE_NUMBER = { label: 'Mobile', number: '07400 123456' };
 const WORK_NUMBER = { label: 'Work', number: '020 7946 0123' };
 
@@ -72,7 +73,7 @@ describe('ContactsScreen', () => {
 
     await pressControl('button', 'Try again');
 
-    expect(await screen.findByLabelText(DAYCARE_LABEL)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', DAYCARE_ROW)).toBeOnTheScreen();
   });
 });
 
@@ -106,7 +107,7 @@ describe('the contact picker', () => {
 
     await pickContact(app, { status: 'picked', name: 'Daycare', numbers: [MOBILE_NUMBER] });
 
-    expect(await screen.findByLabelText(DAYCARE_LABEL)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', DAYCARE_ROW)).toBeOnTheScreen();
   });
 
   it('adds only the chosen one of several numbers', async () => {
@@ -179,7 +180,7 @@ describe('manual entry', () => {
 
     await pressControl('button', 'Save contact');
 
-    expect(await screen.findByLabelText(DAYCARE_LABEL)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', DAYCARE_ROW)).toBeOnTheScreen();
   });
 
   it('starts empty after a save', async () => {
@@ -243,7 +244,7 @@ describe('deleting a contact', () => {
   it('works from the contact’s sheet', async () => {
     await openContactsWithDaycare();
 
-    await pressControl('button', DAYCARE_LABEL);
+    await pressControl('button', DAYCARE_ROW.name);
     await pressControl('button', 'Delete contact');
 
     expect(await screen.findByText('No important contacts yet')).toBeOnTheScreen();
@@ -252,20 +253,30 @@ describe('deleting a contact', () => {
   it('works with the screen-reader action', async () => {
     await openContactsWithDaycare();
 
-    await fireEventAsync(await screen.findByLabelText(DAYCARE_LABEL), 'accessibilityAction', {
+    await fireEventAsync(await screen.findByRole('button', DAYCARE_ROW), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
     });
 
     expect(await screen.findByText('No important contacts yet')).toBeOnTheScreen();
   });
 
+  it('is announced to screen readers', async () => {
+    await openContactsWithDaycare();
+    await pressControl('button', DAYCARE_ROW.name);
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressControl('button', 'Delete contact');
+
+    expect(announceMessage).toHaveBeenCalledWith('Daycare deleted');
+  });
+
   it('is reverted by Undo', async () => {
     await openContactsWithDaycare();
-    await pressControl('button', DAYCARE_LABEL);
+    await pressControl('button', DAYCARE_ROW.name);
     await pressControl('button', 'Delete contact');
 
     await pressControl('button', 'Undo');
 
-    expect(await screen.findByLabelText(DAYCARE_LABEL)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', DAYCARE_ROW)).toBeOnTheScreen();
   });
 });

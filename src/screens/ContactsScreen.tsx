@@ -38,7 +38,7 @@ export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): Rea
         <EmptyState
           icon="people"
           title="No important contacts yet"
-          message="Add the people you can’t miss. Their calls ring out loud, even when a zone has silenced your phone."
+          message="Add the people you can’t miss. Their calls ring out loud, even in a Silent zone."
         />
       )}
     </Screen>

@@ -73,7 +73,7 @@ describe('Send', () => {
 
   it.each([
     { hasMailApp: true, expectedText: 'Opened in your mail app' },
-    { hasMailApp: false, expectedText: 'No mail app found. Set one up, then try again.' },
+    { hasMailApp: false, expectedText: 'No mail app found. Set one up first.' },
   ])('keeps the draft after "$expectedText"', async ({ hasMailApp, expectedText }) => {
     const app = await writeFeedback(VALID_MESSAGE);
     app.device.mailComposer.hasMailApp = hasMailApp;

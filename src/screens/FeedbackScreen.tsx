@@ -24,10 +24,11 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
     defaultValues: { category: null, message: '' },
     mode: 'onChange',
   });
+  const { errors, isSubmitted } = formState;
   const message = useWatch({ control, name: 'message' });
   const hasOpenedComposer = composeMutation.data === 'opened';
   // Every message starts out too short, so that error waits for Send.
-  const isErrorVisible = formState.isSubmitted || countCharacters(message) > MAX_FEEDBACK_LENGTH;
+  const isErrorVisible = isSubmitted || countCharacters(message) > MAX_FEEDBACK_LENGTH;
 
   const submitForm = handleSubmit((input) =>
     composeMutation.mutate(input, { onSuccess: reportMissingMailApp }),
@@ -68,14 +69,14 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
       <Controller
         control={control}
         name="message"
-        render={({ field, fieldState }) => (
+        render={({ field }) => (
           <TextField
             multiline
             label="Message"
             placeholder="What happened, or what would make Sotto better?"
             counterLimit={MAX_FEEDBACK_LENGTH}
             value={field.value}
-            error={isErrorVisible ? fieldState.error?.message : undefined}
+            error={isErrorVisible ? errors.message?.message : undefined}
             onChangeText={field.onChange}
           />
         )}
@@ -96,5 +97,5 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
 
 function reportMissingMailApp(result: MailComposeResult): void {
   if (result !== 'noMailApp') return;
-  showToast({ variant: 'error', message: 'No mail app found. Set one up, then try again.' });
+  showToast({ variant: 'error', message: 'No mail app found. Set one up first.' });
 }

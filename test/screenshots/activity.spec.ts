@@ -43,7 +43,7 @@ captureState('activity-filter-without-events', async ({ preview, page }) => {
   await preview.open({ data: 'sample' });
   await openActivity(page);
   await page.getByRole('radio', { name: 'Campus' }).click();
-  await expect(page.getByText('Nothing for Campus yet')).toBeVisible();
+  await expect(page.getByText('No events for Campus')).toBeVisible();
 });
 
 captureState('activity-clear-confirmation', async ({ preview, page }) => {

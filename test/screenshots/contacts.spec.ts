@@ -77,6 +77,7 @@ captureState(
     await openSampleContacts(preview);
     await pressButton(page, 'Add');
     await pressButton(page, /^Enter a number/);
+    await expect(page.getByRole('button', { name: 'Save contact' })).toBeInViewport();
     await page.getByRole('textbox', { name: 'Phone number' }).fill('+1 202 555 0143');
     await pressButton(page, 'Save contact');
     await expect(page.getByText('This number is already saved as Daycare.')).toBeVisible();

@@ -20,7 +20,7 @@ export function ClearHistoryButton(): ReactElement {
         isOpen={isDialogOpen}
         icon="trash"
         title="Clear history?"
-        message="This removes every event, for all zones, and can’t be undone. Your zones keep working."
+        message="This removes all events for good. Your zones keep working as they are."
         confirmLabel="Clear"
         onConfirm={() => {
           setIsDialogOpen(false);

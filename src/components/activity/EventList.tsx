@@ -75,8 +75,8 @@ export function EventList({ events, filterZones, header }: EventListProps): Reac
           <EmptyState
             isCompact
             icon="funnel"
-            title={`Nothing for ${selectedZone.name} yet`}
-            message="Events show up here when you enter or leave this zone."
+            title={`No events for ${selectedZone.name}`}
+            message="Pick another zone, or All."
           />
         )
       }

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/tokens';
 import type { ActivityEvent, EventCause, EventReason } from '@/domain/activity';
 import { MODE_LABELS } from '@/domain/ringerMode';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { getEventTitle } from './getEventTitle';
 
@@ -45,6 +46,7 @@ export function EventRow({
   isFirstOfDay,
   isLastOfDay,
 }: EventRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { cause, reason, zoneName, fromMode, toMode } = event;
   const title = getEventTitle(event);
   const hasModeChanged = fromMode !== toMode;
@@ -54,6 +56,11 @@ export function EventRow({
     : `Stayed on ${MODE_LABELS[toMode]}`;
   const topClass = isFirstOfDay ? 'rounded-t-card border-t' : '';
   const bottomClass = isLastOfDay ? 'rounded-b-card border-b' : '';
+  const timeText = (
+    <Text variant="secondary" tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      {timeLabel}
+    </Text>
+  );
 
   return (
     <View
@@ -77,11 +84,9 @@ export function EventRow({
         leading={
           <IconTile icon={ICONS[reason ?? cause]} tone={hasModeChanged ? toMode : 'muted'} />
         }
-        trailing={
-          <Text variant="secondary" tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {timeLabel}
-          </Text>
-        }
+        // A large title needs the width of the time column, so the time follows it instead.
+        badge={hasLargeText && timeText}
+        trailing={!hasLargeText && timeText}
       />
     </View>
   );

@@ -28,7 +28,6 @@ export function ContactRow({
   return (
     <SwipeToDelete isSwiped={isSwiped} onSwipedChange={onSwipedChange} onDelete={onDelete}>
       <Card
-        aria-label={`${contact.name}, ${contact.displayNumber}`}
         accessibilityActions={[DELETE_ACTION]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === DELETE_ACTION.name) onDelete();
@@ -40,7 +39,7 @@ export function ContactRow({
       >
         <ListRow
           title={contact.name}
-          subtitle={contact.displayNumber}
+          subtitle={contact.name === contact.displayNumber ? 'No name' : contact.displayNumber}
           leading={<ContactAvatar name={contact.name} />}
           trailing={<Icon name="ellipsis-vertical" tone="muted" />}
         />

@@ -20,7 +20,7 @@ export function RingThroughNotice({
     return (
       <Banner
         title="Ring-through is inactive"
-        message="Allow Phone and Call logs so Sotto can tell who is calling. It keeps no record of callers."
+        message="Allow Phone and Call logs so Sotto can tell who is calling."
         action={{ label: 'Fix', onPress: () => fixPermission('phoneState') }}
       />
     );

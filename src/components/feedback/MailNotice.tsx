@@ -15,7 +15,7 @@ export function MailNotice({ hasOpenedComposer, onClearDraft }: MailNoticeProps)
         variant="info"
         icon="mail-open"
         title="Opened in your mail app"
-        message="Your draft stays here in case you still need it."
+        message="Your draft is still here."
         action={{ label: 'Clear', onPress: onClearDraft }}
       />
     );

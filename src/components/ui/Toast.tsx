@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -29,6 +29,8 @@ const TOAST_CONFIG: ToastConfig = {
 /** Replaces the current toast, and dismisses the keyboard, which would cover it. */
 export function showToast(options: ToastOptions): void {
   Keyboard.dismiss();
+  // A live region announces changes of its text, but the toast mounts with its text already set.
+  AccessibilityInfo.announceForAccessibility(options.message);
   Toast.show({
     type: 'themed',
     props: options,
@@ -60,7 +62,7 @@ function ToastCard({ message, variant = 'info', action }: ToastOptions): ReactEl
       style={{ boxShadow: shadows.floating }}
     >
       <Icon name={icon} tone={tone} />
-      <Text role="alert" aria-live="polite" variant="label" className="flex-1 p-3">
+      <Text role="alert" variant="label" className="flex-1 p-3">
         {message}
       </Text>
       {action && (
