@@ -35,11 +35,11 @@ export class RingerModel {
 
     // The network is known at once, and a position only after a request.
     const watchedZones = this.world.listWatchedZones();
-    this.setActiveZones(
-      watchedZones.filter((zone) =>
-        zone.type === 'wifi' ? this.isActive(zone) : this.findActiveZone(zone.name),
-      ),
+    const wifiZones = watchedZones.filter((zone) => zone.type === 'wifi' && this.isActive(zone));
+    const previousLocationZones = this.activeZones.filter(
+      ({ type, name }) => type === 'location' && watchedZones.some((zone) => zone.name === name),
     );
+    this.setActiveZones([...wifiZones, ...previousLocationZones]);
     this.setActiveZones(watchedZones.filter((zone) => this.isActive(zone)));
   }
 
