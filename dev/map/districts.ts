@@ -78,10 +78,10 @@ function createOutline(column: number, row: number): Point[] {
   // The first site is the district's own.
   const offsets = [0, -1, 1];
   const sites = offsets.flatMap((x) => offsets.map((y) => getSite(column + x, row + y)));
-  const clipBounds = [column - 1, row - 1, column + 2, row + 2].map(
-    (index) => index * DISTRICT_SIZE,
-  );
-  return Delaunay.from(sites).voronoi(clipBounds).cellPolygon(0).slice(1);
+  const topLeft: Point = [(column - 1) * DISTRICT_SIZE, (row - 1) * DISTRICT_SIZE];
+  const bottomRight: Point = [(column + 2) * DISTRICT_SIZE, (row + 2) * DISTRICT_SIZE];
+  const voronoi = Delaunay.from(sites).voronoi([...topLeft, ...bottomRight]);
+  return voronoi.cellPolygon(0).slice(1);
 }
 
 function getSite(column: number, row: number): Point {
