@@ -41,6 +41,17 @@ describe('Dashboard sessions', () => {
     expect(await screen.findByText('You’re not in a zone')).toBeOnTheScreen();
   });
 
+  it('says that a Wi-Fi disconnection is being checked', async () => {
+    const app = await createTestApp();
+    await saveWifiZone(app);
+    await app.device.connectWifi('Studio-5G');
+    await renderApp({ app });
+
+    await act(() => app.device.disconnectWifi());
+
+    expect(await screen.findByText('Checking if you’ve left')).toBeOnTheScreen();
+  });
+
   it('says why and until when a session is held', async () => {
     const app = await renderApp(await createAppInZone());
 
@@ -153,7 +164,7 @@ describe('Dashboard permission banner', () => {
   it.each([
     ['foregroundLocation', 'Zones can’t work until you allow precise location.'],
     ['backgroundLocation', 'Zones are paused until you allow background location.'],
-    ['dndAccess', 'Sotto can’t switch to Silent.'],
+    ['dndAccess', 'Sotto can’t switch to or from Silent.'],
     ['batteryOptimization', 'Android may delay or stop switching.'],
     ['notifications', 'Sotto can’t alert you if a switch fails.'],
     ['phoneState', 'Important calls can’t ring through.'],

@@ -47,20 +47,21 @@ export function DashboardScreen(): ReactElement {
 
   const status = statusQuery.data;
   const hasSession = status.sessions.length > 0;
-  const isOutsideZones = !hasSession && !status.isPaused && status.isLocationEnabled;
+  const warnings = listWarnings(status);
+  const isIdle = !hasSession && !status.isPaused && warnings.length === 0;
 
   return (
     <Screen>
       <DashboardHeader status={status} />
       <ModePanel status={status} />
-      <WarningBanners warnings={listWarnings(status)} status={status} />
+      <WarningBanners warnings={warnings} status={status} />
       <PermissionBanner permissions={status.permissions} />
       {hasSession && (
         <Entrance>
           <SessionCard status={status} />
         </Entrance>
       )}
-      {isOutsideZones && (
+      {(isIdle || status.zoneCount === 0) && (
         <Entrance>
           <AddZoneCard isFirstZone={status.zoneCount === 0} />
         </Entrance>

@@ -33,7 +33,7 @@ function WifiPill({ wifi }: { wifi: WifiState }): ReactElement {
       accessible
       role="group"
       aria-label={wifi.status === 'connected' ? `Wi-Fi: ${label}` : label}
-      className="min-h-10 flex-row items-center gap-1.5 rounded-full border border-border bg-card px-3.5 py-1"
+      className="min-h-10 flex-row items-center gap-1.5 rounded-full border border-border bg-card px-3 py-1"
     >
       <Icon name="wifi" tone={WIFI_TONES[wifi.status]} size={ICON_SIZES.small} />
       <Text
@@ -59,7 +59,7 @@ function describeWatchedZones(status: AutomationStatus): string {
   const { zoneCount, watchedZoneCount } = status;
   if (zoneCount === 0) return 'No zones to watch yet';
   if (status.isPaused || status.isMonitoringStopped || !status.isLocationEnabled) {
-    return 'Not watching right now';
+    return 'Not watching now';
   }
   const allZones = formatCount(zoneCount, 'zone');
   return watchedZoneCount === zoneCount

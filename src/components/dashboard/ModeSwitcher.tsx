@@ -41,7 +41,7 @@ export function ModeSwitcher({ mode, hasDndAccess }: ModeSwitcherProps): ReactEl
         isOpen={isDialogOpen}
         icon="moon"
         title="Silent needs Do Not Disturb access"
-        message="Android asks for it before an app can silence your phone. Vibrate works without it."
+        message="Android requires it to silence your phone. Vibrate works without it."
         confirmLabel="Allow"
         alternative={
           mode === 'vibrate' ? undefined : { label: 'Use Vibrate', onPress: selectVibrate }

@@ -50,7 +50,7 @@ function describeHealth(
   if (warningCount > 0) {
     return {
       title: `${formatCount(warningCount, 'thing')} to check`,
-      message: 'Every permission is allowed, but your phone needs a look.',
+      message: 'Permissions are fine, but switching could still fail.',
     };
   }
   return { title: 'All set', message: 'Sotto has everything it needs to switch for you.' };

@@ -16,7 +16,7 @@ import { PermissionRow } from './PermissionRow';
 
 /** Google Play requires "location", the feature and "closed or not in use" before the prompt. */
 const BACKGROUND_LOCATION_DISCLOSURE =
-  'Sotto uses location data to switch your ringer when you enter or leave a zone, even when the app is closed or not in use. Sotto never sends it anywhere.\n\nWhen Android asks, choose “Allow all the time”.';
+  'Sotto uses location data to switch your ringer when you enter or leave a zone, even when the app is closed or not in use. Sotto never sends it anywhere.\n\nChoose “Allow all the time” next.';
 
 export function PermissionList({ permissions }: { permissions: PermissionStatuses }): ReactElement {
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
@@ -48,6 +48,7 @@ export function PermissionList({ permissions }: { permissions: PermissionStatuse
                 <PermissionRow
                   permissionKey={key}
                   isGranted={permissions[key]}
+                  isNextStep={index === 0}
                   onFix={() => startFix(key)}
                 />
               </Fragment>

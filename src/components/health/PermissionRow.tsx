@@ -11,11 +11,18 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { PERMISSION_TEXTS } from './permissionText';
 
-type PermissionRowProps = { permissionKey: PermissionKey; isGranted: boolean; onFix: () => void };
+type PermissionRowProps = {
+  permissionKey: PermissionKey;
+  isGranted: boolean;
+  /** Emphasizes the button of the permission to fix first. */
+  isNextStep: boolean;
+  onFix: () => void;
+};
 
 export function PermissionRow({
   permissionKey,
   isGranted,
+  isNextStep,
   onFix,
 }: PermissionRowProps): ReactElement {
   const { icon, title, purpose, instruction } = PERMISSION_TEXTS[permissionKey];
@@ -46,7 +53,14 @@ export function PermissionRow({
           </Text>
         </View>
       ) : (
-        <Button isCompact label="Fix" aria-label={`Fix ${title}`} onPress={onFix} />
+        <Button
+          isCompact
+          variant={isNextStep ? 'primary' : 'tonal'}
+          label="Fix"
+          aria-label={`Fix ${title}`}
+          onPress={onFix}
+          className="min-w-16"
+        />
       )}
     </View>
   );

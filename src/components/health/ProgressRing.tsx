@@ -25,7 +25,7 @@ export function ProgressRing({ count, totalCount, isSuccess }: ProgressRingProps
 
   return (
     <View className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
-      <View className="absolute inset-0 -rotate-90">
+      <View className="absolute inset-0" style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE_PROPS} stroke={colors.track} />
           {count > 0 && (

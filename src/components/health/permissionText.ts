@@ -17,7 +17,7 @@ export const PERMISSION_TEXTS: Record<PermissionKey, PermissionText> = {
     icon: 'location',
     title: 'Location',
     purpose: 'Finds you and your Wi-Fi',
-    instruction: 'No zone works without it. Choose “Precise”.',
+    instruction: 'No zone works until you allow precise location.',
     consequence: 'Zones can’t work until you allow precise location.',
   },
   backgroundLocation: {
@@ -31,8 +31,8 @@ export const PERMISSION_TEXTS: Record<PermissionKey, PermissionText> = {
     icon: 'moon',
     title: 'Do Not Disturb access',
     purpose: 'Switches to Silent',
-    instruction: 'Silent zones only vibrate. Turn it on for Sotto.',
-    consequence: 'Sotto can’t switch to Silent.',
+    instruction: 'Silent zones only vibrate until you allow it for Sotto.',
+    consequence: 'Sotto can’t switch to or from Silent.',
   },
   batteryOptimization: {
     icon: 'battery-charging',
@@ -45,7 +45,7 @@ export const PERMISSION_TEXTS: Record<PermissionKey, PermissionText> = {
     icon: 'notifications',
     title: 'Notifications',
     purpose: 'Shows that it’s watching',
-    instruction: 'You won’t be told when a switch fails.',
+    instruction: 'You won’t see what Sotto does, or if a switch fails.',
     consequence: 'Sotto can’t alert you if a switch fails.',
   },
   phoneState: {

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 /** The width and height in dp in which an illustration is laid out. */
 export const CANVAS_SIZE = 320;
-const MAX_WINDOW_HEIGHT_RATIO = 0.39;
+const WINDOW_HEIGHT_RATIO = 0.39;
+const LARGE_TEXT_WINDOW_HEIGHT_RATIO = 0.25;
 
-/** Scales a decorative illustration down on a short screen. */
+/** Scales a decorative illustration down to leave room for the text below it. */
 export function IllustrationCanvas({ children }: { children: ReactNode }): ReactElement {
-  const size = Math.min(CANVAS_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO);
+  const heightRatio = useHasLargeText() ? LARGE_TEXT_WINDOW_HEIGHT_RATIO : WINDOW_HEIGHT_RATIO;
+  const size = Math.min(CANVAS_SIZE, useWindowDimensions().height * heightRatio);
 
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>

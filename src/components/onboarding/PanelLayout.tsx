@@ -20,7 +20,7 @@ export function PanelLayout({ title, message, children }: PanelLayoutProps): Rea
         <Text role="heading" variant="title" className="text-center">
           {title}
         </Text>
-        <Text variant="lead" tone="muted" className="text-center">
+        <Text variant="lead" tone="muted" className="max-w-80 self-center text-center">
           {message}
         </Text>
       </View>

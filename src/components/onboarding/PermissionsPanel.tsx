@@ -12,7 +12,7 @@ export function PermissionsPanel(): ReactElement {
       title="Works in your pocket"
       message="Sotto needs a few permissions to switch while it’s closed. Your zones and contacts stay on this phone."
     >
-      <View className="h-full w-44 items-center rounded-sheet border-2 border-accent-border bg-card py-3">
+      <View className="h-full w-44 items-center rounded-sheet border-2 border-accent-border bg-accent-soft py-3">
         <View className="mb-3 h-2.5 w-2.5 rounded-full bg-track" />
         <Rings icon="shield-checkmark" size={140} />
         <View className="mt-auto h-1 w-12 rounded-full bg-track" />

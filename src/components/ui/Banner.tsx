@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE, type Tone } from '@/constants/tokens';
+import type { Tone } from '@/constants/tokens';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { Action } from './Action';
 import { Icon, type IconName } from './Icon';
@@ -44,6 +45,18 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { surfaceClass, tone } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
+  const actionButton = action && (
+    <Touchable
+      aria-label={action.label}
+      onPress={() => action.onPress()}
+      className="-mx-3.5 min-h-touch min-w-touch justify-center px-3.5"
+    >
+      <Text variant="label" tone={tone}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <View
@@ -58,18 +71,9 @@ export function Banner({
             {message}
           </Text>
         ) : null}
+        {hasLargeText && actionButton}
       </View>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          onPress={() => action.onPress()}
-          className="-mx-2 min-h-touch min-w-touch items-center justify-center px-2"
-        >
-          <Text variant="label" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!hasLargeText && actionButton}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
           </Text>
         ) : null}
       </View>
-      {action ? <View className="max-w-[50%]">{action}</View> : null}
+      {action ? <View className="max-w-[53%]">{action}</View> : null}
     </View>
   );
 }

@@ -80,6 +80,16 @@ describe('explainMode in one zone', () => {
     });
   });
 
+  it('promises no restore from Silent without DND access', async () => {
+    const { app } = await createAppInZone();
+
+    await app.device.setPermission('dndAccess', false);
+
+    expect(await getExplanation(app)).toMatchObject({
+      nextStep: 'Ending Silent needs Do Not Disturb access',
+    });
+  });
+
   it('promises no restore while monitoring is stopped', async () => {
     const { app } = await createAppInZone();
 
@@ -128,6 +138,14 @@ describe('explainMode with a held session', () => {
       nextStep: 'Back to Normal',
       nextStepAt: app.device.clock.now + 3 * HOUR_MS,
     });
+  });
+
+  it('gives no time when the deadline changes no mode', async () => {
+    const { app } = await createAppInZone({ zone: { mode: 'normal' } });
+
+    await app.device.setLocationEnabled(false);
+
+    expect((await getExplanation(app)).nextStepAt).toBeUndefined();
   });
 
   it('names the mode of a session that is not held', async () => {

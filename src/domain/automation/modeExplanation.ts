@@ -14,6 +14,8 @@ export type ModeExplanation = {
 
 type NextStep = Pick<ModeExplanation, 'nextStep' | 'nextStepAt'>;
 
+const DOWNGRADE_REASON = 'Silent needs Do Not Disturb access';
+
 /** Returns why the phone is in its mode and what happens next. */
 export function explainMode(status: AutomationStatus): ModeExplanation {
   const { effectiveZone, failedMode } = status;
@@ -71,7 +73,7 @@ function explainNoSession(status: AutomationStatus): ModeExplanation {
 
 function explainOverride(zone: Zone, status: AutomationStatus): ModeExplanation {
   return {
-    reason: status.isSilentDowngraded ? 'Silent needs Do Not Disturb access' : 'You set this',
+    reason: status.isSilentDowngraded ? DOWNGRADE_REASON : 'You set this',
     reasonWithMode: `You set ${MODE_LABELS[status.mode]} at ${zone.name}`,
     nextStep: status.manualOverrideUntilExit
       ? 'It stays after you leave'
@@ -81,9 +83,12 @@ function explainOverride(zone: Zone, status: AutomationStatus): ModeExplanation 
 
 function explainSession(zone: Zone, status: AutomationStatus): ModeExplanation {
   const exit = describeExit(zone, status);
-  const presence = exit.nextStepAt ? `You were last at ${zone.name}` : `You’re at ${zone.name}`;
+  const isHeld = status.sessions.some(
+    (session) => session.zone.id === zone.id && session.holdReason !== null,
+  );
+  const presence = isHeld ? `You were last at ${zone.name}` : `You’re at ${zone.name}`;
   return {
-    reason: status.isSilentDowngraded ? 'Silent needs Do Not Disturb access' : presence,
+    reason: status.isSilentDowngraded ? DOWNGRADE_REASON : presence,
     reasonWithMode: `${MODE_LABELS[status.mode]} at ${zone.name}`,
     ...(status.isMonitoringStopped ? { nextStep: 'Sotto may not notice when you leave' } : exit),
   };
@@ -94,19 +99,18 @@ function describeExit(effectiveZone: Zone, status: AutomationStatus): NextStep {
   const endingSessions = status.sessions.filter(({ zone }) => zone.mode === effectiveZone.mode);
   const endTime = Math.max(...endingSessions.map(getEndTime));
   const isHeld = Number.isFinite(endTime);
-  const remainingMode = getEffectiveMode(
-    status.sessions
-      .filter((session) =>
-        isHeld ? getEndTime(session) > endTime : !endingSessions.includes(session),
-      )
-      .map(({ zone }) => zone.mode),
+  const remainingSessions = status.sessions.filter((session) =>
+    isHeld ? getEndTime(session) > endTime : !endingSessions.includes(session),
   );
-  const change =
-    remainingMode && remainingMode !== status.mode
-      ? MODE_LABELS[remainingMode]
-      : describeReturn(remainingMode ?? status.restoreMode ?? status.mode, status);
+  const remainingMode = getEffectiveMode(remainingSessions.map(({ zone }) => zone.mode));
+  const nextMode = remainingMode ?? status.restoreMode ?? status.mode;
+  if (status.mode === 'silent' && nextMode !== 'silent' && !status.permissions.dndAccess) {
+    return { nextStep: 'Ending Silent needs Do Not Disturb access' };
+  }
 
-  if (isHeld) return { nextStep: change, nextStepAt: endTime };
+  const isSwitchToOtherZone = remainingMode !== null && remainingMode !== status.mode;
+  const change = isSwitchToOtherZone ? MODE_LABELS[nextMode] : describeReturn(nextMode, status);
+  if (isHeld && nextMode !== status.mode) return { nextStep: change, nextStepAt: endTime };
   if (status.sessions.length === 1) return { nextStep: `${change} when you leave` };
   if (!remainingMode) return { nextStep: `${change} when you leave all zones` };
   const zoneNames =

@@ -31,7 +31,7 @@ const LOCATION_OFF_WARNING: Warning = {
 
 const MONITORING_STOPPED_WARNING: Warning = {
   title: 'Monitoring stopped',
-  message: 'Sotto may not switch while it’s closed.',
+  message: 'Sotto may miss your zones.',
   fix: 'restartMonitoring',
 };
 
