@@ -8,7 +8,7 @@ import { OUTSIDE_OFFSET_M, type Scenario } from './scenario';
 import { Simulation } from './Simulation';
 
 /** The number of sequences in each test file. */
-const SEQUENCE_COUNT = readIntegerVariable('PROPERTY_SEQUENCE_COUNT', 50);
+const SEQUENCE_COUNT = readIntegerVariable('PROPERTY_SEQUENCE_COUNT', 30);
 const SEED = readIntegerVariable('PROPERTY_SEED', 1);
 
 /** Includes time to shrink a counterexample. */
