@@ -6,19 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { KeyboardAvoidingArea } from '@/components/ui/KeyboardAvoidingArea';
-import { Text } from '@/components/ui/Text';
 import { CommonFields } from '@/components/zones/editor/CommonFields';
-import { DeleteZoneButton } from '@/components/zones/editor/DeleteZoneButton';
 import { DiscardDialog } from '@/components/zones/editor/DiscardDialog';
 import { SaveFooter } from '@/components/zones/editor/SaveFooter';
 import { ZoneEditorLoader } from '@/components/zones/editor/ZoneEditorLoader';
+import { EditorHeader } from '@/components/zones/location/EditorHeader';
 import { EditorMap } from '@/components/zones/location/EditorMap';
 import { EditorSheet } from '@/components/zones/location/EditorSheet';
 import { PlaceSearch } from '@/components/zones/location/PlaceSearch';
 import { PresenceBadge } from '@/components/zones/location/PresenceBadge';
 import { RadiusField } from '@/components/zones/location/RadiusField';
 import { SEARCH_BAR_HEIGHT, SearchBar, SearchButton } from '@/components/zones/location/SearchBar';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/tokens';
 import type { AddressResult } from '@/device/AddressSearch';
 import { getDisplayedRadiusM } from '@/domain/zoneForm';
 import { useZoneCenter } from '@/hooks/useZoneCenter';
@@ -61,18 +59,8 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
     closeSearch();
   }
 
-  const sheetHeader = (
-    <View className="min-h-touch flex-row items-center gap-3">
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {initialValues.id ? 'Edit zone' : 'New zone'}
-        </Text>
-        {circle && userPosition && <PresenceBadge circle={circle} userPosition={userPosition} />}
-      </View>
-      {editor.deleteZone && (
-        <DeleteZoneButton zoneName={initialValues.name} onDelete={editor.deleteZone} />
-      )}
-    </View>
+  const badge = circle && userPosition && (
+    <PresenceBadge circle={circle} userPosition={userPosition} />
   );
   const expandButton = (
     <Button isCompact variant="tonal" icon="chevron-up" label="Details" onPress={expandSheet} />
@@ -103,7 +91,11 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
           <EditorSheet
             summary={
               <>
-                {sheetHeader}
+                <EditorHeader
+                  zoneName={initialValues.name}
+                  badge={badge}
+                  onDelete={editor.deleteZone}
+                />
                 <RadiusField control={control} />
               </>
             }

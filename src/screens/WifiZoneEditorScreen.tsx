@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
+import { Divider } from '@/components/ui/Divider';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
@@ -32,8 +34,17 @@ function WifiZoneEditor(editorData: ZoneEditorData): ReactElement {
     if (getValues('name') === '') setValue('name', ssid, options);
   }
 
+  const footer = (
+    <>
+      <View className="absolute inset-x-0 top-0">
+        <Divider />
+      </View>
+      <SaveFooter editor={editor} />
+    </>
+  );
+
   return (
-    <Screen footer={<SaveFooter editor={editor} />}>
+    <Screen footer={footer}>
       <ScreenHeader
         title="Wi-Fi zone"
         subtitle="Switches when you connect"

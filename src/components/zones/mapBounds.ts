@@ -5,6 +5,8 @@ import { type Circle, type Coordinates, getDistanceM } from '@/domain/geometry';
 
 /** The overview cannot show circles that are further apart than this at a legible size. */
 const MAX_AREA_DISTANCE_M = 5000;
+/** More markers than this would cover each other in the overview. */
+const MAX_AREA_CIRCLE_COUNT = 9;
 
 /** Returns bounds that contain every circle with `marginM` around it. `circles` is not empty. */
 export function getCircleBounds(circles: readonly Circle[], marginM: number): MapBounds {
@@ -26,17 +28,24 @@ export function groupByArea(
   circles: readonly MapCircle[],
   origin: Coordinates | null,
 ): MapCircle[][] {
-  const areas: { center: Coordinates; circles: MapCircle[] }[] = [];
+  const ungroupedCircles = new Set(origin ? sortByDistance(circles, origin) : circles);
+  const areas: MapCircle[][] = [];
 
-  for (const circle of circles) {
-    const area = areas.find(({ center }) => getDistanceM(center, circle) <= MAX_AREA_DISTANCE_M);
-    if (area) area.circles.push(circle);
-    else areas.push({ center: circle, circles: [circle] });
-  }
-  if (origin) {
-    areas.sort(
-      (first, second) => getDistanceM(origin, first.center) - getDistanceM(origin, second.center),
+  // Iteration over a Set skips the circles that an earlier area has deleted from it.
+  for (const firstCircle of ungroupedCircles) {
+    const nearbyCircles = [...ungroupedCircles].filter(
+      (circle) => getDistanceM(firstCircle, circle) <= MAX_AREA_DISTANCE_M,
     );
+    const area = sortByDistance(nearbyCircles, firstCircle).slice(0, MAX_AREA_CIRCLE_COUNT);
+    area.forEach((circle) => ungroupedCircles.delete(circle));
+    areas.push(area);
   }
-  return areas.map((area) => area.circles);
+  return areas;
+}
+
+function sortByDistance(circles: readonly MapCircle[], origin: Coordinates): MapCircle[] {
+  return circles
+    .map((circle) => ({ circle, distanceM: getDistanceM(origin, circle) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ circle }) => circle);
 }

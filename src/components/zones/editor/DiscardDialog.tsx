@@ -10,7 +10,7 @@ export function DiscardDialog({ exit }: { exit: EditorExit }): ReactElement {
       isOpen={exit.isConfirmingDiscard}
       icon="arrow-undo"
       title="Discard changes?"
-      message="Your changes to this zone haven’t been saved."
+      message="Your changes haven’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={exit.closeEditor}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -25,10 +25,12 @@ export function OverviewMap({ zones }: OverviewMapProps): ReactElement {
   const { data: userPosition = null } = useLastKnownPositionQuery();
   const [selectedIndex, setSelectedIndex] = useState(0);
 
-  const circles = zones.map((zone) => ({ ...zone, isEnabled: zone.enabled }));
-  const areas = groupByArea(circles, userPosition);
+  const areas = useMemo(() => {
+    const circles = zones.map((zone) => ({ ...zone, isEnabled: zone.enabled }));
+    return groupByArea(circles, userPosition);
+  }, [userPosition, zones]);
   const areaIndex = selectedIndex % areas.length;
-  const areaCircles = areas[areaIndex] ?? circles;
+  const areaCircles = areas[areaIndex] ?? [];
   const areaLabel = `Area ${areaIndex + 1} of ${areas.length}`;
   const hasSeveralAreas = areas.length > 1;
 

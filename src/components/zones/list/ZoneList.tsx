@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import type { AutomationStatus } from '@/domain/automation/status';
 import { isLocationZone, type Zone } from '@/domain/zone';
 import { useContentPadding } from '@/hooks/useContentPadding';
@@ -22,10 +23,20 @@ function getZoneState(zone: Zone, status: AutomationStatus): ZoneState {
 
 export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
   const contentPadding = useContentPadding();
-  const locationZones = zones.filter(isLocationZone);
+  const locationZones = useMemo(() => zones.filter(isLocationZone), [zones]);
+  const listRef = useRef<FlashListRef<Zone>>(null);
+  const previousCountRef = useRef(zones.length);
+
+  /** A new zone is the last row, which may be outside the viewport. */
+  function scrollToNewZone(): void {
+    if (zones.length > previousCountRef.current)
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    previousCountRef.current = zones.length;
+  }
 
   return (
     <FlashList
+      ref={listRef}
       data={zones}
       extraData={status}
       keyExtractor={(zone) => zone.id}
@@ -36,11 +47,21 @@ export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
           {locationZones.length > 0 && <OverviewMap zones={locationZones} />}
         </View>
       }
+      ListFooterComponent={zones.length > 1 ? <OverlapNote /> : null}
       // The default would scroll a banner or a map that appears above the rows out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      onContentSizeChange={scrollToNewZone}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={contentPadding}
     />
+  );
+}
+
+function OverlapNote(): ReactElement {
+  return (
+    <Text variant="secondary" tone="muted" className="px-4 pt-4 text-center">
+      Where zones overlap, the quietest mode wins.
+    </Text>
   );
 }
 

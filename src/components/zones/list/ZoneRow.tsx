@@ -16,13 +16,9 @@ const ZONE_TYPES = {
   wifi: { icon: 'wifi', label: 'Wi-Fi zone', editorRoute: 'WifiZoneEditor' },
 } as const;
 
-const BADGES = {
-  idle: null,
-  active: { label: 'Active', tone: 'success', hasDot: true },
-  paused: { label: 'Paused: needs permission', tone: 'warning' },
-} as const;
+const PAUSED_LABEL = 'Paused: needs permission';
 
-export type ZoneState = keyof typeof BADGES;
+export type ZoneState = 'idle' | 'active' | 'paused';
 
 type ZoneRowProps = { zone: Zone; state: ZoneState };
 
@@ -30,25 +26,32 @@ export const ZoneRow = memo(function ZoneRow({ zone, state }: ZoneRowProps): Rea
   const navigation = useNavigation();
   const { mutate: setZoneEnabled } = useSetZoneEnabledMutation();
   const { icon, label: typeLabel, editorRoute } = ZONE_TYPES[zone.type];
-  const badge = BADGES[state];
+  const isActive = state === 'active';
+  const isPaused = state === 'paused';
   const modeLabel = MODE_LABELS[zone.mode];
   const detail = zone.type === 'wifi' ? zone.ssid : `${zone.radiusM} m`;
-  const ariaLabel = [zone.name, typeLabel, modeLabel, detail, badge?.label]
-    .filter(Boolean)
-    .join(', ');
+  const labelParts = [
+    zone.name,
+    isActive && 'Active',
+    modeLabel,
+    detail,
+    isPaused && PAUSED_LABEL,
+    typeLabel,
+  ];
 
   return (
-    <Card variant={state === 'active' ? 'highlighted' : 'glass'} className="mt-stack">
+    <Card variant={isActive ? 'highlighted' : 'glass'} className="mt-stack">
       <ListRow
         title={zone.name}
-        aria-label={ariaLabel}
-        badge={badge && <Badge {...badge} />}
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        badge={isActive && <Badge hasDot label="Active" tone="success" />}
         subtitle={
           <>
             <Text variant="inline" tone={zone.mode}>
               {modeLabel}
             </Text>
             {` · ${detail}`}
+            {isPaused && <Text variant="inline" tone="warning">{`\n${PAUSED_LABEL}`}</Text>}
           </>
         }
         leading={<IconTile icon={icon} fill={zone.enabled ? zone.mode : 'neutral'} size="large" />}

@@ -12,7 +12,7 @@ function getWarning({
   status,
 }: ZonesBannerProps): { title: string; message: string } | null {
   if (status.isPaused) {
-    return { title: 'Your zones are paused', message: 'Sotto needs your location all the time.' };
+    return { title: 'Your zones are paused', message: 'They need background location.' };
   }
   if (!status.isLocationEnabled && status.watchedZoneCount > 0) {
     return { title: 'Zones need location on', message: 'Sotto can’t tell when you come and go.' };

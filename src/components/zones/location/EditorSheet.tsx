@@ -37,7 +37,11 @@ export function EditorSheet({
 }: EditorSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const snapIndex = isExpanded ? 1 : 0;
+  // A change of the `index` prop makes the library write a shared value during render.
+  const [initialSnapIndex] = useState(snapIndex);
   // The initial heights are those at the default font scale, until the first layout.
   const [summaryHeight, setSummaryHeight] = useState(120);
   const [detailsHeight, setDetailsHeight] = useState(200);
@@ -54,6 +58,7 @@ export function EditorSheet({
   const coveredHeight = (isExpanded ? expandedHeight : collapsedHeight) + footerHeight;
 
   useEffect(() => onHeightChange(coveredHeight), [coveredHeight, onHeightChange]);
+  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
 
   function handleSnap(index: number): void {
     if (index === 0) scrollViewRef.current?.scrollTo({ y: 0 });
@@ -64,6 +69,7 @@ export function EditorSheet({
     <>
       <View style={styles.container}>
         <BottomSheet
+          ref={sheetRef}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
@@ -72,7 +78,7 @@ export function EditorSheet({
           enableDynamicSizing={false}
           activeOffsetY={DRAG_THRESHOLD}
           failOffsetX={DRAG_THRESHOLD}
-          index={isExpanded ? 1 : 0}
+          index={initialSnapIndex}
           snapPoints={snapPoints}
           topInset={insets.top}
           backgroundComponent={SheetBackground}

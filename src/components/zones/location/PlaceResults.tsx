@@ -60,7 +60,7 @@ export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactEleme
           </Fragment>
         ))}
       </Card>
-      <Text variant="caption" tone="muted" className="px-4 text-center">
+      <Text variant="caption" tone="muted" className="px-6 text-center">
         Place data adapted from GeoNames (geonames.org), CC BY 4.0. Airports from OurAirports.
       </Text>
     </>

@@ -31,7 +31,7 @@ export function CurrentNetwork({
       <Card>
         <ListRow
           title="Not on Wi-Fi"
-          subtitle="Connect to the network, or type its name below."
+          subtitle="Connect, or type the name below."
           leading={<IconTile icon="wifi" tone="muted" size="large" />}
         />
       </Card>

@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+
+import { captureState } from '../browser/captureState';
+import { openNewZone, openZone } from './zoneSteps';
+
+captureState('wifi-editor-connected', async ({ preview, page }) => {
+  await preview.open();
+  await openNewZone(page, 'Wi-Fi');
+  await page.getByRole('button', { name: 'Use this network' }).click();
+  await page.getByRole('textbox', { name: 'Zone name' }).fill('Studio');
+  await expect(page.getByRole('button', { name: 'Save zone' })).toBeEnabled();
+});
+
+captureState('wifi-editor-not-on-wifi', async ({ preview, page }) => {
+  await preview.open();
+  await preview.simulate(({ device }) => device.disconnectWifi());
+  await openNewZone(page, 'Wi-Fi');
+  await expect(page.getByText('Connect, or type the name below.')).toBeVisible();
+});
+
+captureState('wifi-editor-ssid-unreadable', async ({ preview, page }) => {
+  await preview.open({ hasPermissions: false });
+  await openNewZone(page, 'Wi-Fi');
+  await expect(page.getByRole('button', { name: 'Open Health' })).toBeVisible();
+});
+
+captureState(
+  'wifi-editor-field-errors',
+  async ({ preview, page }) => {
+    await preview.open({ data: 'sample' });
+    await openZone(page, 'Home');
+    await page
+      .getByRole('textbox', { name: 'Network name' })
+      .fill('Municipal Conference Centre Guests');
+    await page.getByRole('textbox', { name: 'Zone name' }).fill('office');
+    await expect(page.getByText('You already have a zone with this name.')).toBeVisible();
+  },
+  { isFullest: true },
+);
+
+captureState('wifi-editor-silent-blocked', async ({ preview, page }) => {
+  await preview.open();
+  await preview.simulate(({ device }) => device.setPermission('dndAccess', false));
+  await openNewZone(page, 'Wi-Fi');
+  await page.getByRole('button', { name: 'Use this network' }).click();
+  await page.getByRole('radio', { name: 'Silent' }).click();
+  await expect(page.getByRole('button', { name: 'Use Vibrate' })).toBeVisible();
+});
+
+captureState('wifi-editor-existing', async ({ preview, page }) => {
+  await preview.open({ data: 'sample' });
+  await openZone(page, 'Home');
+  await expect(page.getByRole('button', { name: 'Delete zone' })).toBeVisible();
+});

@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+export async function openZones(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Zones' }).click();
+  await page.getByRole('heading', { name: 'Zones', exact: true }).waitFor();
+}
+
+export async function openNewZone(page: Page, type: 'Location' | 'Wi-Fi'): Promise<void> {
+  await openZones(page);
+  await page.getByRole('button', { name: 'Add zone' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: type }).click();
+  await page.getByRole('button', { name: 'Save zone' }).waitFor();
+}
+
+export async function openZone(page: Page, zoneName: string): Promise<void> {
+  await openZones(page);
+  await page.getByRole('button', { name: `${zoneName},` }).click();
+  await page.getByRole('button', { name: 'Save zone' }).waitFor();
+}
