@@ -88,7 +88,7 @@ describe('Send', () => {
     await writeFeedback(VALID_MESSAGE);
     await pressControl('button', 'Send');
 
-    await pressControl('button', 'Clear');
+    await pressControl('button', 'Clear draft');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });

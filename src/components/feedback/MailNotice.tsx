@@ -15,8 +15,7 @@ export function MailNotice({ hasOpenedComposer, onClearDraft }: MailNoticeProps)
         variant="info"
         icon="mail-open"
         title="Opened in your mail app"
-        message="Your draft is still here."
-        action={{ label: 'Clear', onPress: onClearDraft }}
+        action={{ label: 'Clear draft', onPress: onClearDraft }}
       />
     );
   }
