@@ -35,12 +35,21 @@ const DEVICE_INTERFACES = {
   regex: '^(@/|(\\.\\./)+)device/',
   message: 'The domain imports nothing else from the app.',
 };
+const ZOD_ROOT = {
+  name: 'zod',
+  message: 'Import zod/v3. The root entry adds 0.5 MB of bytecode, including every locale.',
+};
 
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [NON_PRODUCTION_CODE, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [ZOD_ROOT], patterns: [NON_PRODUCTION_CODE, ...patterns] },
+      ],
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type ImportantContact, MAX_CONTACT_NAME_LENGTH } from './contact';
 import { type NormalizedNumber, normalizePhoneNumber } from './phoneNumber';
@@ -6,7 +6,11 @@ import { createNameSchema } from './validation';
 
 export type ContactInput = { name: string; number: string };
 
-export type ContactSchema = z.ZodType<NormalizedNumber & { name: string }, ContactInput>;
+export type ContactSchema = z.ZodType<
+  NormalizedNumber & { name: string },
+  z.ZodTypeDef,
+  ContactInput
+>;
 
 type ContactSchemaContext = {
   regionCode: string | null;
@@ -25,11 +29,14 @@ export function createContactSchema({
     .transform((text, context) => {
       const normalized = normalizePhoneNumber(text, regionCode);
       if (normalized === null) {
-        context.addIssue('This doesn’t look like a phone number.');
+        context.addIssue({ code: 'custom', message: 'This doesn’t look like a phone number.' });
         return z.NEVER;
       }
       const duplicate = findContactByNumber(normalized.number);
-      if (duplicate) context.addIssue(`This number is already saved as ${duplicate.name}.`);
+      if (duplicate) {
+        const message = `This number is already saved as ${duplicate.name}.`;
+        context.addIssue({ code: 'custom', message });
+      }
       return normalized;
     });
 

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { parseRadiusM } from './radius';
 import { DEFAULT_RADIUS_M, MAX_RADIUS_M, MIN_RADIUS_M, type Zone } from './zone';
@@ -22,12 +22,12 @@ const FIELD_HINTS: FieldHint[] = [
 ];
 
 /** Returns what to do about the first invalid field of `values`, or `null` if there is none. */
-export function getSaveHint(schema: z.ZodType, values: unknown): string | null {
-  const issues = schema.safeParse(values, { reportInput: true }).error?.issues ?? [];
+export function getSaveHint(schema: z.ZodType, values: Record<string, unknown>): string | null {
+  const issues = schema.safeParse(values).error?.issues ?? [];
 
   for (const { field, invalidHint, emptyHint = invalidHint } of FIELD_HINTS) {
-    const issue = issues.find(({ path }) => path[0] === field);
-    if (issue) return issue.input === '' ? emptyHint : invalidHint;
+    const isInvalid = issues.some(({ path }) => path[0] === field);
+    if (isInvalid) return String(values[field]).trim() === '' ? emptyHint : invalidHint;
   }
   return null;
 }

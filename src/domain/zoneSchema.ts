@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseRadiusM } from './radius';
 import { RINGER_MODES, type RingerMode } from './ringerMode';
@@ -42,11 +42,16 @@ export const ZONE_LIMIT_MESSAGE = `Android allows ${MAX_LOCATION_ZONE_COUNT} loc
 const CENTER_MESSAGE = 'Choose where this zone is.';
 const RADIUS_MESSAGE = `Choose between ${MIN_RADIUS_M} and ${MAX_RADIUS_M} m.`;
 
+function createRangeSchema(min: number, max: number, message: string) {
+  const rangeSchema = z.number({ message }).min(min, message).max(max, message);
+  return z.number({ message }).nullable().pipe(rangeSchema);
+}
+
 const radiusSchema = z
-  .union([z.number().transform(Math.round), z.string().transform(parseRadiusM)], RADIUS_MESSAGE)
-  .pipe(
-    z.number(RADIUS_MESSAGE).min(MIN_RADIUS_M, RADIUS_MESSAGE).max(MAX_RADIUS_M, RADIUS_MESSAGE),
-  );
+  .union([z.number().transform(Math.round), z.string().transform(parseRadiusM)], {
+    message: RADIUS_MESSAGE,
+  })
+  .pipe(createRangeSchema(MIN_RADIUS_M, MAX_RADIUS_M, RADIUS_MESSAGE));
 
 const ssidSchema = z
   .string()
@@ -64,7 +69,7 @@ export function canAddLocationZone(zones: readonly Zone[]): boolean {
 export function createZoneSchema({
   otherZones,
   hasDndAccess,
-}: ZoneSchemaContext): z.ZodType<ValidZoneInput, ZoneInput> {
+}: ZoneSchemaContext): z.ZodType<ValidZoneInput, z.ZodTypeDef, ZoneInput> {
   const usedNameKeys = new Set(otherZones.map((zone) => getNameKey(zone.name)));
   const commonFields = {
     id: z.string().optional(),
@@ -86,8 +91,8 @@ export function createZoneSchema({
     z.object({
       ...commonFields,
       type: z.literal('location').refine(() => canAddLocationZone(otherZones), ZONE_LIMIT_MESSAGE),
-      lat: z.number(CENTER_MESSAGE).min(-90, CENTER_MESSAGE).max(90, CENTER_MESSAGE),
-      lng: z.number(CENTER_MESSAGE).min(-180, CENTER_MESSAGE).max(180, CENTER_MESSAGE),
+      lat: createRangeSchema(-90, 90, CENTER_MESSAGE),
+      lng: createRangeSchema(-180, 180, CENTER_MESSAGE),
       radiusM: radiusSchema,
     }),
   ]);
