@@ -17,6 +17,8 @@ export type Phone = { device: FakeDevice; sqlite: SqlJsDatabase };
 export type PhoneOptions = {
   /** `sample` ends in the Office zone on Silent. `maximumZones` is 100 zones with long names. */
   data?: 'none' | 'sample' | 'maximumZones';
+  /** A SQLite file to start from, instead of an empty database. */
+  databaseFile?: Uint8Array;
   isOnboardingDone?: boolean;
   hasPermissions?: boolean;
   timeMs?: number;
@@ -25,11 +27,12 @@ export type PhoneOptions = {
 /** Creates a phone with a position, a Wi-Fi connection and a new installation of the app. */
 export async function createPhone({
   data = 'none',
+  databaseFile,
   isOnboardingDone = false,
   hasPermissions = true,
   timeMs = Date.now(),
 }: PhoneOptions = {}): Promise<Phone> {
-  const { database, sqlite } = await openDatabase();
+  const { database, sqlite } = await openDatabase(databaseFile);
   const startTimeMs = data === 'sample' ? timeMs - SAMPLE_HISTORY_DURATION_MS : timeMs;
   const device = new FakeDevice(database, startTimeMs);
   await device.setPosition(DESK_POSITION);
