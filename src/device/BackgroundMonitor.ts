@@ -12,5 +12,5 @@ export interface BackgroundMonitor {
   /** Replaces the alarm with one that delivers an `alarm` trigger at `timeMs`. `null` cancels it. */
   setAlarm(timeMs: number | null): void;
   /** Shows or replaces the alert about a failed mode change. `null` dismisses it. */
-  setFailureAlert(notification: NotificationContent | null): Promise<void>;
+  setFailureAlert(notification: NotificationContent | null): void;
 }

@@ -44,11 +44,6 @@ export function useFixWarningMutation({
   return useMutation({ mutationFn: (fix) => fixes[fix]() });
 }
 
-export function useOpenAppSettingsMutation(): UseMutationResult<void, Error, void> {
-  const { health } = useServices();
-  return useMutation({ mutationFn: () => health.openSettingsPage('appDetails') });
-}
-
 export function useOpenSettingsPageMutation(): UseMutationResult<void, Error, SettingsPage> {
   const { health } = useServices();
   return useMutation({ mutationFn: (page) => health.openSettingsPage(page) });

@@ -51,6 +51,10 @@ export class AutomationStore {
     this.database.transaction(() => {
       this.sessions.replaceActiveSessions(previous.sessions, state.sessions, now);
       this.saveState(previous, state);
+      if (previous.pendingMode !== null && previous.pendingMode !== state.pendingMode) {
+        // The process died before a write that this run does not repeat.
+        this.events.cancelPendingSwitches();
+      }
       this.events.insertEvents(events);
     });
   }

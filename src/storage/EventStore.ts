@@ -47,6 +47,12 @@ export class EventStore {
     this.database.update(activityEvents).set({ toMode }).where(isNull(activityEvents.toMode)).run();
   }
 
+  /** Completes the pending events as having changed no mode. */
+  cancelPendingSwitches(): void {
+    const { fromMode, toMode } = activityEvents;
+    this.database.update(activityEvents).set({ toMode: fromMode }).where(isNull(toMode)).run();
+  }
+
   deleteEvents(): void {
     this.database.delete(activityEvents).run();
   }

@@ -32,7 +32,7 @@ export class FakeBackgroundMonitor implements BackgroundMonitor {
     else this.clock.setTimer('alarm', timeMs, this.onAlarm);
   }
 
-  async setFailureAlert(notification: NotificationContent | null): Promise<void> {
+  setFailureAlert(notification: NotificationContent | null): void {
     this.failureAlert = notification;
   }
 }

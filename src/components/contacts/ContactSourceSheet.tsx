@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useOpenAppSettingsMutation } from '@/hooks/useHealth';
+import { useOpenSettingsPageMutation } from '@/hooks/useHealth';
 
 type ContactSourceSheetProps = {
   isPickerDenied: boolean;
@@ -20,7 +20,7 @@ export function ContactSourceSheet({
   onEnterNumber,
   onClose,
 }: ContactSourceSheetProps): ReactElement {
-  const { mutate: openAppSettings, isSuccess: hasOpenedSettings } = useOpenAppSettingsMutation();
+  const { mutate: openSettingsPage, isSuccess: hasOpenedSettings } = useOpenSettingsPageMutation();
 
   return (
     <Sheet isOpen title="Add a contact" onClose={onClose}>
@@ -29,7 +29,7 @@ export function ContactSourceSheet({
           icon="lock-closed"
           title="Sotto can’t open your contacts"
           message="Allow Contacts in Settings, or enter the number yourself."
-          action={{ label: 'Settings', onPress: openAppSettings }}
+          action={{ label: 'Settings', onPress: () => openSettingsPage('appDetails') }}
         />
       )}
       <Card>

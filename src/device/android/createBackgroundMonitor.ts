@@ -12,7 +12,7 @@ export function createBackgroundMonitor(): BackgroundMonitor {
     stopService: () => SottoDevice.stopService(),
     setAlarm: (timeMs) =>
       timeMs === null ? SottoDevice.cancelAlarm() : SottoDevice.setAlarm(timeMs),
-    async setFailureAlert(content) {
+    setFailureAlert(content) {
       // Not awaited: expo-notifications answers through a broadcast, which Android can delay, and
       // the caller holds the automation's lock.
       failureAlert.setContent(content).catch((error: unknown) => {

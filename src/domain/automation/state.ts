@@ -21,7 +21,7 @@ type Snapshot = { savedMode: RingerMode; savedDndFilter: number; savedAt: number
 /** `dismissed`: the user changed the mode during the call, so that call cannot start it again. */
 export const RING_THROUGH_STATES = ['idle', 'active', 'dismissed'] as const;
 
-export type RingThroughState = (typeof RING_THROUGH_STATES)[number];
+type RingThroughState = (typeof RING_THROUGH_STATES)[number];
 
 /** Everything that the automation keeps between runs. All of it is stored in SQLite. */
 export type AutomationState = {

@@ -5,7 +5,7 @@ import type { RingerMode } from '@/domain/ringerMode';
 import type { Trigger } from '@/domain/trigger';
 
 import type { Dependencies } from '../dependencies';
-import { readContext } from './readContext';
+import { readStatusContext } from './readContext';
 import { reconcileState } from './reconcileState';
 
 /** The entry for every trigger. It serializes runs and requests positions between them. */
@@ -43,7 +43,7 @@ export class AutomationService {
 
   getStatus(): Promise<AutomationStatus> {
     return this.mutex.runExclusive(async () => {
-      const context = await readContext(this.dependencies);
+      const context = await readStatusContext(this.dependencies);
       return getAutomationStatus(this.dependencies.stores.automation.loadState(), context);
     });
   }

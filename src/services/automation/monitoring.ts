@@ -38,7 +38,7 @@ export async function syncMonitor(
   const { monitor } = dependencies.device;
   monitor.setAlarm(getAlarmTime(state, context));
   await syncService(dependencies, state, context);
-  await monitor.setFailureAlert(getFailureText(getAutomationStatus(state, context)));
+  monitor.setFailureAlert(getFailureText(getAutomationStatus(state, context)));
 }
 
 /** Registers the geofences if the registered set is unknown or differs from the stored zones. */

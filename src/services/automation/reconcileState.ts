@@ -2,13 +2,12 @@ import { applyReadBack } from '@/domain/automation/ringer';
 import { isPositionCheckDue } from '@/domain/automation/schedule';
 import type { AutomationState, RunContext } from '@/domain/automation/state';
 import { computeTransition } from '@/domain/automation/transition';
-import type { RingerState } from '@/domain/ringerMode';
 import type { Trigger } from '@/domain/trigger';
 import { addWakeup } from '@/domain/wakeups';
 
 import type { Dependencies } from '../dependencies';
 import { syncGeofences, syncMonitor, syncService } from './monitoring';
-import { isImportantCall, readContext } from './readContext';
+import { readRunContext } from './readContext';
 
 const LOCATION_WAKEUP_TRIGGERS: readonly Trigger['type'][] = [
   'geofenceEnter',
@@ -22,46 +21,52 @@ export async function reconcileState(
   trigger: Trigger,
 ): Promise<{ isPositionCheckDue: boolean }> {
   const { device, stores } = dependencies;
-  const statusContext = await readContext(dependencies);
-  const { now, ringer, call } = statusContext;
-  const isCallerImportant = isImportantCall(dependencies, call);
-  const context: RunContext = { ...statusContext, trigger, isCallerImportant };
-
-  function finishWrite(pendingState: AutomationState, readBack: RingerState): AutomationState {
-    const nextState = applyReadBack(pendingState, readBack);
-    const isRingingThrough = nextState.ringThroughState === 'active' && readBack.mode === 'normal';
-    if (isRingingThrough && isCallerImportant && call.status === 'ringing') {
-      device.calls.ensureRingtonePlaying();
-    }
-    stores.automation.commitReadBack(pendingState, nextState, readBack.mode);
-    return nextState;
-  }
+  const context = await readRunContext(dependencies, trigger);
 
   let previous = stores.automation.loadState();
-  // The process died after a write and before its read-back was committed.
-  if (previous.pendingMode === ringer.mode) previous = finishWrite(previous, ringer);
+  if (previous.pendingMode === context.ringer.mode) {
+    // The process died after a write and before its read-back was committed.
+    previous = finishWrite(dependencies, previous, context);
+  }
 
   const transition = computeTransition(previous, context);
-  if (previous.pendingMode !== null && previous.pendingMode !== transition.state.pendingMode) {
-    // The process died before a write that this run does not repeat, so its events show no switch.
-    const [newestEvent] = stores.events.listEvents();
-    if (newestEvent) stores.events.completePendingEvents(newestEvent.fromMode);
-  }
-  stores.automation.commitTransition(previous, transition, now);
+  stores.automation.commitTransition(previous, transition, context.now);
 
   let { state } = transition;
+  let { ringer } = context;
   if (state.pendingMode !== null) {
     // Android 17 ignores a background write from an app without a foreground service.
     if (!context.isServiceRunning) await syncService(dependencies, state, context);
-    state = finishWrite(state, await device.ringer.setMode(state.pendingMode));
+    ringer = await device.ringer.setMode(state.pendingMode);
+    state = finishWrite(dependencies, state, { ...context, ringer });
   }
 
-  await syncMonitor(dependencies, state, { ...context, ringer: device.ringer.getMode() });
+  await syncMonitor(dependencies, state, { ...context, ringer });
   await syncGeofences(dependencies, context);
+  updateHistory(dependencies, context);
+  return { isPositionCheckDue: isPositionCheckDue(state, context) };
+}
 
-  stores.sessions.deleteExpiredSessions(now);
+/** Commits `context.ringer` as the read-back of the write of `pendingState.pendingMode`. */
+function finishWrite(
+  { device, stores }: Dependencies,
+  pendingState: AutomationState,
+  { ringer, call, isCallerImportant }: RunContext,
+): AutomationState {
+  const state = applyReadBack(pendingState, ringer);
+  const isRingingThrough = state.ringThroughState === 'active' && ringer.mode === 'normal';
+  if (isRingingThrough && isCallerImportant && call.status === 'ringing') {
+    device.calls.ensureRingtonePlaying();
+  }
+  stores.automation.commitReadBack(pendingState, state, ringer.mode);
+  return state;
+}
+
+function updateHistory({ stores }: Dependencies, { trigger, now }: RunContext): void {
+  if (trigger.type === 'alarm' || trigger.type === 'foreground') {
+    stores.sessions.deleteExpiredSessions(now);
+  }
   if (LOCATION_WAKEUP_TRIGGERS.includes(trigger.type)) {
     stores.settings.setWakeupTimes(addWakeup(stores.settings.getWakeupTimes(), now));
   }
-  return { isPositionCheckDue: isPositionCheckDue(state, context) };
 }
