@@ -23,9 +23,12 @@ export function explainMode(status: AutomationStatus): ModeExplanation {
   const waitingLabel = waitingMode && MODE_LABELS[getWritableMode(waitingMode, status)];
 
   if (failedMode) {
+    const retry = status.permissions.dndAccess
+      ? 'Sotto keeps trying'
+      : 'Sotto tries again once you allow access';
     return {
       reason: `Your phone didn’t accept ${MODE_LABELS[failedMode]}`,
-      nextStep: waitingMode ? 'Sotto keeps trying' : `It stays on ${MODE_LABELS[status.mode]}`,
+      nextStep: waitingMode ? retry : `It stays on ${MODE_LABELS[status.mode]}`,
     };
   }
   if (status.isExternalDndEnabled) {
@@ -52,7 +55,12 @@ function explainNoSession(status: AutomationStatus): ModeExplanation {
     return { reason: 'You’re not in a zone', nextStep: 'Add one and Sotto switches for you' };
   }
   if (status.isPaused) {
-    return { reason: 'Your zones are paused', nextStep: 'They resume once you allow location' };
+    return {
+      reason: 'Your zones are paused',
+      nextStep: status.permissions.foregroundLocation
+        ? 'Allow location all the time to resume'
+        : 'Allow precise location to resume',
+    };
   }
   if (status.watchedZoneCount === 0) {
     return { reason: 'Your zones are turned off', nextStep: 'Turn one on to switch automatically' };
@@ -63,12 +71,14 @@ function explainNoSession(status: AutomationStatus): ModeExplanation {
       nextStep: 'Zones resume when location is on',
     };
   }
-  return {
-    reason: 'You’re not in a zone',
-    nextStep: status.isMonitoringStopped
-      ? 'Sotto may not notice when you arrive'
-      : 'Sotto switches when you arrive',
-  };
+  return { reason: 'You’re not in a zone', nextStep: describeIdleState(status) };
+}
+
+function describeIdleState({ isMonitoringStopped, mode }: AutomationStatus): string {
+  if (isMonitoringStopped) return 'Sotto may not notice when you arrive';
+  if (mode === 'normal') return 'Sotto switches when you arrive';
+  // Without a cause, a quiet mode outside zones looks like a missed restore.
+  return `${MODE_LABELS[mode]} is your own setting, so it stays`;
 }
 
 function explainOverride(zone: Zone, status: AutomationStatus): ModeExplanation {
@@ -83,15 +93,19 @@ function explainOverride(zone: Zone, status: AutomationStatus): ModeExplanation 
 
 function explainSession(zone: Zone, status: AutomationStatus): ModeExplanation {
   const exit = describeExit(zone, status);
-  const isHeld = status.sessions.some(
-    (session) => session.zone.id === zone.id && session.holdReason !== null,
-  );
-  const presence = isHeld ? `You were last at ${zone.name}` : `You’re at ${zone.name}`;
+  const modeAtZone = `${MODE_LABELS[status.mode]} at ${zone.name}`;
   return {
-    reason: status.isSilentDowngraded ? DOWNGRADE_REASON : presence,
-    reasonWithMode: `${MODE_LABELS[status.mode]} at ${zone.name}`,
+    reason: status.isSilentDowngraded ? DOWNGRADE_REASON : describePresence(zone, status),
+    reasonWithMode: status.isSilentDowngraded ? `${modeAtZone}: ${DOWNGRADE_REASON}` : modeAtZone,
     ...(status.isMonitoringStopped ? { nextStep: 'Sotto may not notice when you leave' } : exit),
   };
+}
+
+function describePresence(zone: Zone, { sessions }: AutomationStatus): string {
+  const session = sessions.find((candidate) => candidate.zone.id === zone.id);
+  if (session?.holdReason) return `You were last at ${zone.name}`;
+  if (session?.isExitPending) return `You may have left ${zone.name}`;
+  return zone.type === 'wifi' ? `Connected to ${zone.name}` : `You’re at ${zone.name}`;
 }
 
 /** Describes what follows the end of the sessions that have the mode of `effectiveZone`. */

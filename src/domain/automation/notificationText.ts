@@ -1,3 +1,4 @@
+import { MODE_LABELS } from '../ringerMode';
 import { formatCount } from '../text';
 import { explainMode } from './modeExplanation';
 import type { AutomationStatus } from './status';
@@ -7,8 +8,10 @@ export type NotificationText = { title: string; body: string };
 
 /** Returns the text of the persistent notification. */
 export function getMonitoringText(status: AutomationStatus): NotificationText {
+  const { isLocationEnabled, watchedZoneCount } = status;
+  const isWatching = isLocationEnabled && watchedZoneCount > 0;
   return {
-    title: `Watching ${formatCount(status.watchedZoneCount, 'zone')}`,
+    title: isWatching ? `Watching ${formatCount(watchedZoneCount, 'zone')}` : 'Not watching now',
     body: describeProblem(status) ?? describeProgress(status),
   };
 }
@@ -22,16 +25,17 @@ export function getFailureText(status: AutomationStatus): NotificationText | nul
 function describeProblem(status: AutomationStatus): string | null {
   const failure = getFailureWarning(status);
   if (failure) return `${failure.title}. ${failure.message}`;
-  if (status.isPaused) return 'Paused: needs permission. Allow location all the time.';
+  if (status.isPaused) return 'Paused: needs permission. Allow precise location all the time.';
 
   const heldSession = status.sessions.find((session) => session.holdReason !== null);
   if (heldSession?.holdReason) {
-    const explanation = HOLD_EXPLANATIONS[heldSession.holdReason];
-    return `${explanation}, so Sotto can’t tell if you’re still at ${heldSession.zone.name}.`;
+    // Switching location off also hides the SSID, and is the cause that the user can fix.
+    const cause =
+      HOLD_EXPLANATIONS[status.isLocationEnabled ? heldSession.holdReason : 'locationOff'];
+    const effect = `Sotto can’t tell if you’re still at ${heldSession.zone.name}`;
+    return `${MODE_LABELS[status.mode]} for now. ${cause}, so ${effect}.`;
   }
   if (!status.isLocationEnabled) return 'Location is off, so Sotto can’t see your zones.';
-  if (status.isSilentDowngraded) return 'On Vibrate, because Silent needs Do Not Disturb access.';
-  if (status.isExternalDndEnabled) return 'Do Not Disturb is on. Switching waits until it ends.';
   return null;
 }
 
