@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -20,8 +20,14 @@ export function useServiceSync(): void {
   useEffect(() => {
     sendForegroundTrigger();
     const subscription = AppState.addEventListener('change', (appState) => {
+      // The service keeps the process alive, so polling queries would continue in the background.
+      focusManager.setFocused(appState === 'active');
       if (appState === 'active') sendForegroundTrigger();
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // `focusManager` outlives the UI, whose next mount is in the foreground.
+      focusManager.setFocused(undefined);
+    };
   }, [sendForegroundTrigger]);
 }
