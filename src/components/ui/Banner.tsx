@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '@/constants/tokens';
+import { MAX_COMPACT_FONT_SCALE, type Tone } from '@/constants/tokens';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { Action } from './Action';
@@ -35,6 +35,8 @@ type BannerProps = {
   variant?: BannerVariant;
   icon?: IconName;
   action?: Action;
+  /** Omits `message` and caps the font scale, for a parent that cannot scroll. */
+  isCompact?: boolean;
 };
 
 export function Banner({
@@ -43,16 +45,18 @@ export function Banner({
   variant = 'warning',
   icon = VARIANTS[variant].icon,
   action,
+  isCompact = false,
 }: BannerProps): ReactElement {
   const { surfaceClass, tone } = VARIANTS[variant];
-  const hasLargeText = useHasLargeText();
+  const isStacked = useHasLargeText() && !isCompact;
+  const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : undefined;
   const actionButton = action && (
     <Touchable
       aria-label={action.label}
       onPress={() => action.onPress()}
       className="-mx-3.5 min-h-touch min-w-touch justify-center px-3.5"
     >
-      <Text variant="label" tone={tone}>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={maxFontScale}>
         {action.label}
       </Text>
     </Touchable>
@@ -60,20 +64,23 @@ export function Banner({
 
   return (
     <View
+      collapsable={false}
       aria-live="polite"
       className={`flex-row items-center gap-3 rounded-card border px-3.5 ${surfaceClass}`}
     >
       <Icon name={icon} tone={tone} />
-      <View className="flex-1 gap-0.5 py-3">
-        <Text variant="label">{title}</Text>
-        {message ? (
+      <View className="flex-1 gap-0.5 py-3 pr-1">
+        <Text variant="label" maxFontSizeMultiplier={maxFontScale}>
+          {title}
+        </Text>
+        {message && !isCompact ? (
           <Text variant="secondary" tone="muted">
             {message}
           </Text>
         ) : null}
-        {hasLargeText && actionButton}
+        {isStacked && actionButton}
       </View>
-      {!hasLargeText && actionButton}
+      {!isStacked && actionButton}
     </View>
   );
 }

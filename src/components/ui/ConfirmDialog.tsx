@@ -48,7 +48,7 @@ export function ConfirmDialog({
           className="w-full max-w-dialog shrink rounded-sheet border border-border bg-sheet"
           style={{ boxShadow: shadows.floating }}
         >
-          <ScrollView contentContainerClassName="gap-stack p-6">
+          <ScrollView className="grow-0" contentContainerClassName="gap-stack p-6">
             <View className="items-center gap-stack pb-3">
               <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size="large" />
               <Text role="heading" variant="heading" className="max-w-full text-center">

@@ -30,7 +30,7 @@ export function DiscardGuard({ isEnabled, title, message }: DiscardGuardProps): 
     <ConfirmDialog
       isDestructive
       isOpen={blockedAction !== null}
-      icon="create"
+      icon="arrow-undo"
       title={title}
       message={message}
       confirmLabel="Discard"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Fill } from '@/constants/tokens';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { Action } from './Action';
 import { Button } from './Button';
@@ -28,9 +29,11 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View className="grow items-center justify-center gap-5 px-4 py-6">
-      <Rings icon={icon} fill={fill} size={isCompact ? 132 : 200} />
+      <Rings icon={icon} fill={fill} size={isCompact || hasLargeText ? 132 : 200} />
       <View className="max-w-full gap-2">
         <Text role="heading" variant="heading" className="text-center">
           {title}

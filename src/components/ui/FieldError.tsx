@@ -15,7 +15,7 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
       <Icon name="alert-circle" tone="danger" size={ICON_SIZES.small} />
       <Text
         role="alert"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="secondary"
         weight="bold"
         tone="danger"

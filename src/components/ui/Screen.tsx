@@ -12,11 +12,18 @@ type ScreenProps = {
   children: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Marks the edge at which long content scrolls out of view. */
+  hasFooterDivider?: boolean;
   /** `false` leaves scrolling and padding to the children; a list takes `useContentPadding()`. */
   isScrollable?: boolean;
 };
 
-export function Screen({ children, footer, isScrollable = true }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  footer,
+  hasFooterDivider = false,
+  isScrollable = true,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { paddingHorizontal, paddingBottom } = useContentPadding();
 
@@ -44,7 +51,7 @@ export function Screen({ children, footer, isScrollable = true }: ScreenProps): 
         </View>
         {footer ? (
           <View
-            className="gap-stack px-gutter pt-stack"
+            className={`gap-stack px-gutter pt-stack ${hasFooterDivider ? 'border-t border-border' : ''}`}
             style={{ paddingBottom: insets.bottom + SIZES.stack }}
           >
             {footer}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/tokens';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -21,7 +23,7 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" tone="muted">
+          <Text variant="secondary" tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

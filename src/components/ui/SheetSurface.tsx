@@ -12,7 +12,10 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactEle
 
   return (
     <View style={style}>
-      <View className="flex-1 rounded-t-sheet bg-sheet" style={{ boxShadow: shadows.floating }} />
+      <View
+        className="flex-1 rounded-t-sheet border-t border-border bg-sheet"
+        style={{ boxShadow: shadows.floating }}
+      />
     </View>
   );
 }

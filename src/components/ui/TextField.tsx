@@ -27,7 +27,7 @@ type TextFieldProps = Omit<TextInputProps, 'className' | 'style'> & {
 
 function getBorderClass(isInvalid: boolean, isFocused: boolean): string {
   if (isInvalid) return 'border-danger';
-  return isFocused ? 'border-primary-bright' : 'border-border';
+  return isFocused ? 'border-primary-bright' : 'border-track';
 }
 
 export function TextField({
