@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardAvoidingArea } from '@/components/ui/KeyboardAvoidingArea';
 import { CommonFields } from '@/components/zones/editor/CommonFields';
 import { DiscardDialog } from '@/components/zones/editor/DiscardDialog';
@@ -19,6 +20,7 @@ import { RadiusField } from '@/components/zones/location/RadiusField';
 import { SEARCH_BAR_HEIGHT, SearchBar, SearchButton } from '@/components/zones/location/SearchBar';
 import type { AddressResult } from '@/device/AddressSearch';
 import { getDisplayedRadiusM } from '@/domain/zoneForm';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useZoneCenter } from '@/hooks/useZoneCenter';
 import { useZoneEditor, type ZoneEditorData } from '@/hooks/useZoneEditor';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -39,6 +41,7 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [isSheetExpanded, setIsSheetExpanded] = useState(windowHeight >= TALL_WINDOW_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(windowHeight / 2);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -62,7 +65,9 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
   const badge = circle && userPosition && (
     <PresenceBadge circle={circle} userPosition={userPosition} />
   );
-  const expandButton = (
+  const expandButton = hasLargeText ? (
+    <IconButton icon="chevron-up" label="Details" onPress={expandSheet} />
+  ) : (
     <Button isCompact variant="tonal" icon="chevron-up" label="Details" onPress={expandSheet} />
   );
 
@@ -99,14 +104,7 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
                 <RadiusField control={control} />
               </>
             }
-            details={
-              <CommonFields
-                isCompact
-                control={control}
-                hasDndAccess={status.permissions.dndAccess}
-                onNameFocus={expandSheet}
-              />
-            }
+            details={<CommonFields control={control} hasDndAccess={status.permissions.dndAccess} />}
             footer={
               <SaveFooter editor={editor} secondaryButton={!isSheetExpanded && expandButton} />
             }

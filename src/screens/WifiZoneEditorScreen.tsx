@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
@@ -34,17 +32,8 @@ function WifiZoneEditor(editorData: ZoneEditorData): ReactElement {
     if (getValues('name') === '') setValue('name', ssid, options);
   }
 
-  const footer = (
-    <>
-      <View className="absolute inset-x-0 top-0">
-        <Divider />
-      </View>
-      <SaveFooter editor={editor} />
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
+    <Screen hasFooterDivider footer={<SaveFooter editor={editor} />}>
       <ScreenHeader
         title="Wi-Fi zone"
         subtitle="Switches when you connect"

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { captureState } from '../browser/captureState';
 import { SMALL_PHONE_VIEWPORT } from '../browser/viewports';
-import { openNewZone, openZone } from './zoneSteps';
+import { openNewZone, openUnreadableZone, openZone } from './zoneSteps';
 
 /** The sheet starts collapsed only on a short screen. */
 async function expandSheet(page: Page): Promise<void> {
@@ -131,4 +131,10 @@ captureState('location-editor-discard', async ({ preview, page }) => {
   await page.getByRole('textbox', { name: 'Zone name' }).fill('Pool');
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('Discard changes?')).toBeVisible();
+});
+
+captureState('location-editor-error', async ({ preview, page }) => {
+  await preview.open({ data: 'sample' });
+  await openUnreadableZone(preview, 'Office');
+  await expect(page.getByText('Couldn’t open this zone')).toBeVisible();
 });

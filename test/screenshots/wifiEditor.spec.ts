@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureState } from '../browser/captureState';
-import { openNewZone, openZone } from './zoneSteps';
+import { openNewZone, openUnreadableZone, openZone } from './zoneSteps';
 
 captureState('wifi-editor-connected', async ({ preview, page }) => {
   await preview.open();
@@ -51,4 +51,10 @@ captureState('wifi-editor-existing', async ({ preview, page }) => {
   await preview.open({ data: 'sample' });
   await openZone(page, 'Home');
   await expect(page.getByRole('button', { name: 'Delete zone' })).toBeVisible();
+});
+
+captureState('wifi-editor-error', async ({ preview, page }) => {
+  await preview.open({ data: 'sample' });
+  await openUnreadableZone(preview, 'Home');
+  await expect(page.getByText('Couldn’t open this zone')).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { Preview } from '../browser/Preview';
+
 export async function openZones(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Zones' }).click();
   await page.getByRole('heading', { name: 'Zones', exact: true }).waitFor();
@@ -16,4 +18,17 @@ export async function openZone(page: Page, zoneName: string): Promise<void> {
   await openZones(page);
   await page.getByRole('button', { name: `${zoneName},` }).click();
   await page.getByRole('button', { name: 'Save zone' }).waitFor();
+}
+
+/** Opens a zone whose read fails after the list has loaded. */
+export async function openUnreadableZone(preview: Preview, zoneName: string): Promise<void> {
+  const zoneRow = preview.page.getByRole('button', { name: `${zoneName},` });
+  await openZones(preview.page);
+  await zoneRow.waitFor();
+  await preview.simulate(({ services }) => {
+    services.zones.listZones = () => {
+      throw new Error('SQLITE_IOERR');
+    };
+  });
+  await zoneRow.click();
 }

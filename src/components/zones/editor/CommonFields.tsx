@@ -13,18 +13,10 @@ import { ModeField } from './ModeField';
 type CommonFieldsProps = {
   control: ZoneFormControl;
   hasDndAccess: boolean;
-  /** Uses the name's label as its placeholder, which leaves more room for a map. */
-  isCompact?: boolean;
-  onNameFocus?: () => void;
 };
 
 /** The name, the mode and the enabled toggle, which every zone has. */
-export function CommonFields({
-  control,
-  hasDndAccess,
-  isCompact = false,
-  onNameFocus,
-}: CommonFieldsProps): ReactElement {
+export function CommonFields({ control, hasDndAccess }: CommonFieldsProps): ReactElement {
   return (
     <>
       <Controller
@@ -33,15 +25,13 @@ export function CommonFields({
         render={({ field, fieldState }) => (
           <TextField
             label="Zone name"
-            isLabelHidden={isCompact}
-            placeholder={isCompact ? 'Zone name' : 'Home, Office, Library…'}
+            placeholder="Home, Office, Library…"
             value={field.value}
             counterLimit={MAX_ZONE_NAME_LENGTH}
             error={fieldState.error?.message}
             autoComplete="off"
             returnKeyType="done"
             onChangeText={field.onChange}
-            onFocus={onNameFocus}
             onBlur={field.onBlur}
           />
         )}

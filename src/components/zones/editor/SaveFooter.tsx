@@ -24,7 +24,7 @@ export function SaveFooter({ editor, secondaryButton }: SaveFooterProps): ReactE
   return (
     <View className="gap-2">
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="secondary"
         tone={saveHint ? 'foreground' : 'muted'}
         weight={saveHint ? 'bold' : 'medium'}
@@ -33,7 +33,7 @@ export function SaveFooter({ editor, secondaryButton }: SaveFooterProps): ReactE
       >
         {saveHint ?? effect}
       </Text>
-      <View className="flex-row gap-stack">
+      <View className="flex-row items-center gap-stack">
         {secondaryButton}
         <Button
           label="Save zone"

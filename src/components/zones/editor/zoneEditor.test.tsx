@@ -190,3 +190,29 @@ describe('going back', () => {
     expect(screen.getByText(/No zones yet/)).toBeOnTheScreen();
   });
 });
+
+describe.each(['Location', 'Wi-Fi'])('a failed read in the %s editor', (zoneType) => {
+  async function openEditorWithReadError(): Promise<void> {
+    const app = await renderApp();
+    await pressControl('tab', 'Zones');
+    await pressControl('button', 'Add zone');
+    jest.spyOn(app.services.zones, 'listZones').mockImplementationOnce(() => {
+      throw new Error('SQLITE_IOERR');
+    });
+    await pressControl('button', zoneType);
+  }
+
+  it('shows the error state', async () => {
+    await openEditorWithReadError();
+
+    expect(await screen.findByText('Couldn’t open this zone')).toBeOnTheScreen();
+  });
+
+  it('opens the form on "Try again"', async () => {
+    await openEditorWithReadError();
+
+    await pressControl('button', 'Try again');
+
+    expect(await screen.findByLabelText('Zone name')).toBeOnTheScreen();
+  });
+});

@@ -59,7 +59,7 @@ export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
 
 function OverlapNote(): ReactElement {
   return (
-    <Text variant="secondary" tone="muted" className="px-4 pt-4 text-center">
+    <Text variant="secondary" tone="muted" className="px-20 pt-4 text-center">
       Where zones overlap, the quietest mode wins.
     </Text>
   );
@@ -69,7 +69,9 @@ export function ZoneListSkeleton(): ReactElement {
   return (
     <>
       <Skeleton height={OVERVIEW_MAP_HEIGHT} />
-      <Skeleton height={ROW_HEIGHT} count={3} />
+      <View aria-hidden>
+        <Skeleton height={ROW_HEIGHT} count={3} rowCount={1} />
+      </View>
     </>
   );
 }

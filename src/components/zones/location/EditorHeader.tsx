@@ -20,7 +20,9 @@ export function EditorHeader({ zoneName, badge, onDelete }: EditorHeaderProps): 
         <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {onDelete ? 'Edit zone' : 'New zone'}
         </Text>
-        <View aria-live="polite">{badge}</View>
+        <View collapsable={false} aria-live="polite">
+          {badge}
+        </View>
       </View>
       {onDelete && <DeleteZoneButton zoneName={zoneName} onDelete={onDelete} />}
     </View>

@@ -10,7 +10,7 @@ import type { ZoneCenter } from '@/hooks/useZoneCenter';
 import { getCircleBounds } from '../mapBounds';
 import { MapControls, OfflineNotice } from './MapOverlay';
 
-const MARGIN_PER_RADIUS = 0.7;
+const MARGIN_PER_RADIUS = 0.4;
 /** Before a centre is chosen, the map shows the streets around the phone. */
 const NEIGHBORHOOD_RADIUS_M = 400;
 /** A town or an airport is shown with its surroundings, where the user taps the exact spot. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOpenLocationSettingsMutation } from '@/hooks/usePosition';
 import type { LocationProblem } from '@/hooks/useZoneCenter';
 
@@ -17,6 +18,7 @@ export function LocationProblemBanner({
   onLocate,
 }: LocationProblemBannerProps): ReactElement {
   const { mutate: openLocationSettings } = useOpenLocationSettingsMutation();
+  const hasLargeText = useHasLargeText();
   const alternative = isMapAvailable ? 'search or tap the map' : 'search for a place';
   const banners = {
     permissionMissing: {
@@ -35,10 +37,13 @@ export function LocationProblemBanner({
     },
   };
 
+  // With large text, the full banner would cover the map and end behind the sheet.
+  const isCompact = hasLargeText && isMapAvailable;
+
   // The banner is translucent, so it needs an opaque base above the map.
   return (
     <View className="self-stretch rounded-card bg-floating">
-      <Banner {...banners[problem]} />
+      <Banner {...banners[problem]} isCompact={isCompact} />
     </View>
   );
 }

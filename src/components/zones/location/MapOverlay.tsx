@@ -10,8 +10,8 @@ import type { ZoneCenter } from '@/hooks/useZoneCenter';
 
 import { LocationProblemBanner } from './LocationProblemBanner';
 
-/** Below this height in dp there is no room for an illustration or for a button beside the circle. */
-const COMPACT_HEIGHT = 240;
+/** Below this height in dp there is no room for an illustration. */
+const COMPACT_HEIGHT = 220;
 
 type MapOverlayProps = {
   zoneCenter: ZoneCenter;
@@ -24,10 +24,11 @@ function getPlacementHint({ center, isApproximate }: ZoneCenter): string | null 
   return isApproximate ? 'Now tap the exact spot' : null;
 }
 
-export function MapControls({ zoneCenter, height }: MapOverlayProps): ReactElement {
+export function MapControls({ zoneCenter }: MapOverlayProps): ReactElement {
   const { center, isLocating, locationProblem, selectUserPosition } = zoneCenter;
   const hint = getPlacementHint(zoneCenter);
-  const isIconOnly = height < COMPACT_HEIGHT && center !== null && !isLocating;
+  // With its label, the button would cover a part of the circle.
+  const isIconOnly = center !== null && !isLocating;
 
   return (
     <>
@@ -53,7 +54,7 @@ export function MapControls({ zoneCenter, height }: MapOverlayProps): ReactEleme
         </View>
       )}
       {!locationProblem && hint && (
-        <View aria-live="polite" style={styles.hint}>
+        <View accessible aria-live="polite" style={styles.hint}>
           <Chip variant="floating" icon="hand-left" iconTone="accent" label={hint} />
         </View>
       )}
@@ -69,7 +70,7 @@ export function OfflineNotice({ zoneCenter, height }: MapOverlayProps): ReactEle
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center gap-2 px-4 py-2"
     >
-      {height >= COMPACT_HEIGHT && !locationProblem && <Rings icon="cloud-offline" size={112} />}
+      {height >= COMPACT_HEIGHT && !locationProblem && <Rings icon="cloud-offline" size={96} />}
       <View>
         <Text variant="rowTitle" className="text-center">
           Map unavailable offline

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -24,43 +24,45 @@ export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactEleme
 
   if (isError) {
     return (
-      <Banner
-        title="Search didn’t work"
-        message="You can still go back and tap the map."
-        action={{ label: 'Try again', onPress: refetch }}
-      />
+      <View className="p-2">
+        <Banner
+          title="Search didn’t work"
+          message="You can still go back and tap the map."
+          action={{ label: 'Try again', onPress: refetch }}
+        />
+      </View>
     );
   }
-  if (!results) return <Skeleton height={200} />;
+  if (!results) return <Skeleton height={200} rowCount={3} />;
   if (results.length === 0) {
     return (
       <>
-        <Banner
-          variant="info"
-          icon="search"
-          title="No places found"
-          message="Search has no street addresses or businesses. These work instead:"
-        />
+        <View accessible aria-live="polite" className="gap-0.5 p-3.5">
+          <Text variant="subheading">No places found</Text>
+          <Text variant="secondary" tone="muted">
+            Search has no street addresses or businesses. These work instead:
+          </Text>
+        </View>
+        <Divider isInset />
         <SearchTips />
       </>
     );
   }
   return (
     <>
-      <Card>
-        {results.map((result, index) => (
-          <Fragment key={`${result.label}:${result.lat}:${result.lng}`}>
-            {index > 0 && <Divider isInset />}
-            <ListRow
-              title={result.label}
-              subtitle={result.description}
-              leading={<IconTile icon={RESULT_ICONS[result.kind]} />}
-              onPress={() => onSelect(result)}
-            />
-          </Fragment>
-        ))}
-      </Card>
-      <Text variant="caption" tone="muted" className="px-6 text-center">
+      {results.map((result, index) => (
+        <Fragment key={`${result.label}:${result.lat}:${result.lng}`}>
+          {index > 0 && <Divider isInset />}
+          <ListRow
+            title={result.label}
+            subtitle={result.description}
+            leading={<IconTile icon={RESULT_ICONS[result.kind]} />}
+            onPress={() => onSelect(result)}
+          />
+        </Fragment>
+      ))}
+      <Divider />
+      <Text variant="caption" tone="muted" className="px-6 py-3 text-center">
         Place data adapted from GeoNames (geonames.org), CC BY 4.0. Airports from OurAirports.
       </Text>
     </>
@@ -69,7 +71,7 @@ export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactEleme
 
 export function SearchTips(): ReactElement {
   return (
-    <Card>
+    <>
       <ListRow
         title="A town or an airport"
         subtitle="Find it, then tap the exact spot on the map."
@@ -81,6 +83,6 @@ export function SearchTips(): ReactElement {
         subtitle="Paste them here, like 52.0946, 5.1236."
         leading={<IconTile icon={RESULT_ICONS.coordinates} tone="muted" />}
       />
-    </Card>
+    </>
   );
 }

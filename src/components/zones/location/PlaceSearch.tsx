@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
+import { Backdrop } from '@/components/ui/Backdrop';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenBackground } from '@/components/ui/ScreenBackground';
 import { FONT_FAMILIES, MAX_COMPACT_FONT_SCALE, SIZES, TYPE_SCALE } from '@/constants/tokens';
 import type { AddressResult } from '@/device/AddressSearch';
 import { useContentPadding } from '@/hooks/useContentPadding';
@@ -19,7 +20,7 @@ type PlaceSearchProps = {
   onClose: () => void;
 };
 
-/** Covers the editor while the user searches. */
+/** Floats above the map while the user searches. */
 export function PlaceSearch({
   query,
   onQueryChange,
@@ -31,8 +32,8 @@ export function PlaceSearch({
   const trimmedQuery = query.trim();
 
   return (
-    <View className="flex-1">
-      <ScreenBackground />
+    <View className="flex-1" style={{ paddingBottom }}>
+      <Backdrop onPress={onClose} />
       <SearchBar backLabel="Close search" onBack={onClose}>
         <View className="pl-3.5">
           <Icon name="search" />
@@ -63,15 +64,15 @@ export function PlaceSearch({
           />
         )}
       </SearchBar>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View className="gap-stack px-4 pt-3" style={{ paddingBottom }}>
+      <Card variant="floating" className="mx-4 mt-2 shrink overflow-hidden">
+        <ScrollView className="grow-0" keyboardShouldPersistTaps="handled">
           {trimmedQuery ? (
             <PlaceResults query={trimmedQuery} onSelect={onSelect} />
           ) : (
             <SearchTips />
           )}
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </Card>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { SIZES } from '@/constants/tokens';
+import { FILLS, SIZES } from '@/constants/tokens';
 import { MAX_RADIUS_M, MIN_RADIUS_M, RADIUS_STEP_M } from '@/domain/zone';
 import { getDisplayedRadiusM } from '@/domain/zoneForm';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,6 +15,7 @@ import type { ZoneFormControl } from '@/hooks/useZoneEditor';
 /** The width in dp of four digits and the unit at the default font scale. */
 const INPUT_TEXT_WIDTH = 56;
 const INPUT_PADDING = 40;
+const THUMB_SIZE = 20;
 
 export function RadiusField({ control }: { control: ZoneFormControl }): ReactElement {
   const { colors } = useTheme();
@@ -25,19 +26,21 @@ export function RadiusField({ control }: { control: ZoneFormControl }): ReactEle
   const radiusM = getDisplayedRadiusM(radiusText);
 
   return (
-    <View>
-      <View className="flex-row items-center gap-3">
+    <View className="gap-2">
+      <View aria-hidden className="flex-row flex-wrap justify-between gap-x-2 px-1 pt-2">
+        <Text variant="overline" tone="muted">
+          Radius
+        </Text>
+        <Text variant="caption" tone="muted">
+          {`${MIN_RADIUS_M} to ${MAX_RADIUS_M} m`}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-4">
         <View className="flex-1">
-          <View aria-hidden className="flex-row flex-wrap justify-between gap-x-2 px-1 pt-1">
-            <Text variant="overline" tone="muted">
-              Radius
-            </Text>
-            <Text variant="caption" tone="muted">
-              {`${MIN_RADIUS_M}–${MAX_RADIUS_M} m`}
-            </Text>
-          </View>
           <Slider
-            aria-label="Radius"
+            // Android ignores `aria-*` props on a library's native component.
+            accessibilityLabel="Radius"
+            accessibilityValue={{ text: `${radiusM} metres` }}
             aria-valuemin={MIN_RADIUS_M}
             aria-valuemax={MAX_RADIUS_M}
             aria-valuenow={radiusM}
@@ -46,10 +49,11 @@ export function RadiusField({ control }: { control: ZoneFormControl }): ReactEle
             step={RADIUS_STEP_M}
             value={radiusM}
             minimumTrackTintColor={colors.primaryBright}
-            maximumTrackTintColor={colors.track}
+            maximumTrackTintColor={FILLS.neutral.stroke}
             thumbTintColor={colors.primaryBright}
+            thumbSize={THUMB_SIZE}
             onValueChange={(sliderValue) => onChange(String(sliderValue))}
-            style={{ height: SIZES.touch }}
+            style={styles.slider}
           />
         </View>
         <View style={{ width: INPUT_TEXT_WIDTH * fontScale + INPUT_PADDING }}>
@@ -71,3 +75,8 @@ export function RadiusField({ control }: { control: ZoneFormControl }): ReactEle
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The style reaches only a wrapper. As a row, it stretches the native slider to the touch height.
+  slider: { height: SIZES.touch, flexDirection: 'row' },
+});
