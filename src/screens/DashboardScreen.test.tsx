@@ -142,7 +142,7 @@ describe('Dashboard header', () => {
 
   it.each([
     [false, 'Studio-5G'],
-    [true, 'Wi-Fi name hidden'],
+    [true, 'Can’t check Wi-Fi'],
   ])('with isSsidRedacted %s shows "%s"', async (isSsidRedacted, expectedText) => {
     const app = await renderApp();
     app.device.wifi.isSsidRedacted = isSsidRedacted;

@@ -16,6 +16,18 @@ async function openHealthWithout(key: PermissionKey): Promise<TestApp> {
   return openHealth(await createTestApp({ permissions: { [key]: false } }));
 }
 
+describe('Health while the status loads', () => {
+  it('announces one loading indicator', async () => {
+    const app = await renderApp({ onboardingDone: false });
+    jest.spyOn(app.services.automation, 'getStatus').mockReturnValue(new Promise(() => {}));
+
+    for (const name of ['Next', 'Next', 'Set up permissions']) await pressControl('button', name);
+
+    expect(screen.getByRole('heading', { name: 'Checking' })).toBeOnTheScreen();
+    expect(screen.getAllByRole('progressbar', { name: 'Loading' })).toHaveLength(1);
+  });
+});
+
 describe('Health permissions', () => {
   it('shows six allowed rows with every permission', async () => {
     await openHealth();

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { HealthNotes } from '@/components/health/HealthNotes';
 import { HealthSummary } from '@/components/health/HealthSummary';
@@ -13,7 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { AutomationStatus } from '@/domain/automation/status';
-import { getMissingPermissions } from '@/domain/permissions';
+import { getMissingPermissions, PERMISSION_KEYS } from '@/domain/permissions';
 import { useAutomationStatusQuery } from '@/hooks/useAutomation';
 import { useHealthWarnings } from '@/hooks/useHealth';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -23,17 +24,30 @@ const PERMISSION_LIST_HEIGHT = 397;
 
 export function HealthScreen({ navigation, route }: RootScreenProps<'Health'>): ReactElement {
   const statusQuery = useAutomationStatusQuery();
+  const hasMissingPermissions =
+    statusQuery.isSuccess && getMissingPermissions(statusQuery.data.permissions).length > 0;
 
   return (
     <Screen
-      footer={route.params?.isOnboarding && <Button label="Continue" onPress={navigation.goBack} />}
+      hasFooterDivider
+      footer={
+        route.params?.isOnboarding && (
+          <Button
+            label="Continue"
+            variant={hasMissingPermissions ? 'tonal' : 'primary'}
+            onPress={navigation.goBack}
+          />
+        )
+      }
     >
       <ScreenHeader title="Health" subtitle="What Sotto needs to work" onBack={navigation.goBack} />
       {statusQuery.isPending && (
         <>
-          <Skeleton height={SUMMARY_HEIGHT} />
+          <Skeleton height={SUMMARY_HEIGHT} rowCount={1} />
           <SectionLabel>Checking</SectionLabel>
-          <Skeleton height={PERMISSION_LIST_HEIGHT} />
+          <View aria-hidden>
+            <Skeleton height={PERMISSION_LIST_HEIGHT} rowCount={PERMISSION_KEYS.length} />
+          </View>
         </>
       )}
       {statusQuery.isError && (

@@ -118,7 +118,7 @@ captureState('dashboard-wifi-unreadable', async ({ preview, page }) => {
       simulator.device.wifi.isSsidRedacted = true;
     });
   });
-  await expect(page.getByText('Wi-Fi name hidden')).toBeVisible();
+  await expect(page.getByText('Can’t check Wi-Fi')).toBeVisible();
 });
 
 captureState('dashboard-loading', async ({ preview, page }) => {

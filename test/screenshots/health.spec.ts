@@ -6,6 +6,12 @@ function openHealth(page: Page): Promise<void> {
   return page.getByRole('button', { name: /^Health/ }).click();
 }
 
+async function finishOnboarding(page: Page): Promise<void> {
+  for (const name of ['Next', 'Next', 'Set up permissions']) {
+    await page.getByRole('button', { name }).click();
+  }
+}
+
 captureState('health-all-allowed', async ({ preview, page }) => {
   await preview.open();
   await openHealth(page);
@@ -26,9 +32,7 @@ captureState(
 
 captureState('health-none-allowed', async ({ preview, page }) => {
   await preview.open({ isOnboardingDone: false, hasPermissions: false });
-  for (const name of ['Next', 'Next', 'Set up permissions']) {
-    await page.getByRole('button', { name }).click();
-  }
+  await finishOnboarding(page);
   await expect(page.getByText('6 steps to go')).toBeVisible();
 });
 
@@ -72,4 +76,13 @@ captureState('health-error', async ({ preview, page }) => {
     return services.health.retryAutomation();
   });
   await expect(page.getByText('Couldn’t check permissions')).toBeVisible();
+});
+
+captureState('health-loading', async ({ preview, page }) => {
+  await preview.open({ isOnboardingDone: false, hasPermissions: false });
+  await preview.simulate(({ services }) => {
+    services.automation.getStatus = () => new Promise(() => {});
+  });
+  await finishOnboarding(page);
+  await expect(page.getByRole('heading', { name: 'Checking' })).toBeVisible();
 });

@@ -14,7 +14,7 @@ export function ActivitySkeleton(): ReactElement {
       <Skeleton height={BATTERY_CARD_HEIGHT} />
       <View aria-hidden className="gap-[42px] pt-1">
         <Skeleton height={ZONE_FILTER_HEIGHT} />
-        <Skeleton height={DAY_CARD_HEIGHT} />
+        <Skeleton height={DAY_CARD_HEIGHT} rowCount={4} />
       </View>
     </>
   );

@@ -21,7 +21,11 @@ export function WakeupChart({ hourlyCounts, endTime }: WakeupChartProps): ReactE
   const { formatTime } = useClock();
   const peakCount = Math.max(...hourlyCounts);
   const heightPerWakeup = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(peakCount, MIN_AXIS_COUNT);
-  const axisLabels = [formatTime(endTime - DAY_MS), formatTime(endTime - DAY_MS / 2), 'Now'];
+  const axisLabels = [
+    { label: 'Yesterday', alignClass: 'text-left' },
+    { label: formatTime(endTime - DAY_MS / 2), alignClass: 'text-center' },
+    { label: 'Now', alignClass: 'text-right' },
+  ];
 
   return (
     <View
@@ -39,13 +43,14 @@ export function WakeupChart({ hourlyCounts, endTime }: WakeupChartProps): ReactE
           />
         ))}
       </View>
-      <View className="flex-row justify-between">
-        {axisLabels.map((label) => (
+      <View className="flex-row">
+        {axisLabels.map(({ label, alignClass }) => (
           <Text
             key={label}
             variant="caption"
             tone="muted"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            className={`flex-1 ${alignClass}`}
           >
             {label}
           </Text>

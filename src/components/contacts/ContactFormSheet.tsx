@@ -50,7 +50,7 @@ export function ContactFormSheet({
             <TextField
               ref={field.ref}
               label="Name"
-              placeholder="Who should ring through?"
+              placeholder="Partner, School…"
               autoCapitalize="words"
               autoComplete="off"
               autoCorrect={false}

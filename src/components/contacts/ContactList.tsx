@@ -60,6 +60,7 @@ export function ContactList({ contacts, header }: ContactListProps): ReactElemen
         )}
         // The default keeps the visible rows in position, which hides a new first contact.
         maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal }}
         ListHeaderComponent={
           <View className="gap-stack pb-2">

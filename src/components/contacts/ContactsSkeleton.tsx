@@ -12,7 +12,7 @@ export function ContactsSkeleton(): ReactElement {
     <>
       <Skeleton height={NOTICE_HEIGHT} />
       <View aria-hidden className="pt-8">
-        <Skeleton height={CONTACT_ROW_HEIGHT} count={3} />
+        <Skeleton height={CONTACT_ROW_HEIGHT} count={3} rowCount={1} />
       </View>
     </>
   );

@@ -52,7 +52,7 @@ function WifiPill({ wifi }: { wifi: WifiState }): ReactElement {
 
 function describeWifi(wifi: WifiState): string {
   if (wifi.status === 'connected') return wifi.ssids.join(', ');
-  return wifi.status === 'unreadable' ? 'Wi-Fi name hidden' : 'Not on Wi-Fi';
+  return wifi.status === 'unreadable' ? 'Can’t check Wi-Fi' : 'Not on Wi-Fi';
 }
 
 function describeWatchedZones(status: AutomationStatus): string {

@@ -13,14 +13,19 @@ import { ModeExplanationText } from './ModeExplanationText';
 import { ModeSwitcher } from './ModeSwitcher';
 import { useRingsSize } from './useRingsSize';
 
+/** The longest zone name with which the explanation fits one line of a 360 dp screen. */
+const MAX_INLINE_NAME_LENGTH = 20;
+
 /**
- * Everything above the control has a constant height, so a tap never moves it. Enlarged text has to
- * wrap, so the explanation then follows the control.
+ * Everything above the control has a constant height, so a tap never moves it. Enlarged text and
+ * long zone names have to wrap, so the explanation then follows the control.
  */
 export function ModePanel({ status }: { status: AutomationStatus }): ReactElement {
   const isFocused = useIsFocused();
   const ringsSize = useRingsSize();
   const isTextEnlarged = useWindowDimensions().fontScale > 1;
+  const hasLongName = status.sessions.some(({ zone }) => zone.name.length > MAX_INLINE_NAME_LENGTH);
+  const mustWrap = isTextEnlarged || hasLongName;
 
   return (
     <View className="gap-stack">
@@ -31,13 +36,22 @@ export function ModePanel({ status }: { status: AutomationStatus }): ReactElemen
           size={ringsSize}
           isPulsing={isFocused && status.sessions.length > 0}
         />
-        <Text role="heading" aria-live="polite" variant="display" className="text-center">
+        <Text
+          role="heading"
+          accessibilityLiveRegion="polite"
+          variant="display"
+          className="text-center"
+        >
           {MODE_LABELS[status.mode]}
         </Text>
-        {!isTextEnlarged && <ModeExplanationText status={status} numberOfLines={1} />}
+        {!mustWrap && <ModeExplanationText status={status} numberOfLines={1} />}
       </View>
       <ModeSwitcher mode={status.mode} hasDndAccess={status.permissions.dndAccess} />
-      {isTextEnlarged && <ModeExplanationText status={status} />}
+      {mustWrap && (
+        <View className="px-8 py-1">
+          <ModeExplanationText status={status} />
+        </View>
+      )}
     </View>
   );
 }
