@@ -1,4 +1,4 @@
-/** In the order in which they are requested: Android grants background location only second. */
+/** In request order: Android grants background location only after foreground location. */
 export const PERMISSION_KEYS = [
   'foregroundLocation',
   'backgroundLocation',

@@ -19,6 +19,6 @@ export function parseRadiusM(text: string): number | null {
   if (amount === undefined) return null;
 
   // "1.500" is 1500 m both as metres with a thousands separator and as kilometres.
-  const metresPerUnit = unit === 'km' || THOUSANDS_PATTERN.test(amount) ? 1000 : 1;
-  return Math.round(Number(amount.replace(',', '.')) * metresPerUnit);
+  const metersPerUnit = unit === 'km' || THOUSANDS_PATTERN.test(amount) ? 1000 : 1;
+  return Math.round(Number(amount.replace(',', '.')) * metersPerUnit);
 }

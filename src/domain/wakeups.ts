@@ -13,8 +13,9 @@ export function addWakeup(wakeupTimes: readonly number[], now: number): number[]
 /** Returns 24 counts, oldest first. The last one covers the hour that ends at `now`. */
 export function countWakeupsByHour(wakeupTimes: readonly number[], now: number): number[] {
   const agesInHours = wakeupTimes.map((time) => Math.floor((now - time) / HOUR_MS));
-  return Array.from(
-    { length: 24 },
-    (_, index) => agesInHours.filter((age) => age === 23 - index).length,
+  const countsByAge = Array.from(
+    { length: DAY_MS / HOUR_MS },
+    (_, hourIndex) => agesInHours.filter((age) => age === hourIndex).length,
   );
+  return countsByAge.reverse();
 }

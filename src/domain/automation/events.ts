@@ -1,5 +1,6 @@
 import type { EventCause, EventReason, NewEvent } from '../activity';
 import { canWatchZones } from '../permissions';
+import type { RingerMode } from '../ringerMode';
 import type { Zone } from '../zone';
 import { getSelectedMode, hasUserChangedRinger } from './manualOverride';
 import { getEffectiveZone, isHoldExpired, isSameRevision, subtractSessions } from './session';
@@ -8,7 +9,7 @@ import type { AutomationState, RunContext, Session } from './state';
 const START_CAUSES = { location: 'enter', wifi: 'wifi_connect' } as const;
 const END_CAUSES = { location: 'exit', wifi: 'wifi_disconnect' } as const;
 
-type EventDescription = { cause: EventCause; zone: Zone | null; reason: EventReason | null };
+type EventDescription = { cause: EventCause; zone: Zone | null; reason?: EventReason | null };
 
 /** Returns the activity events of the transition from `previous` to `next`, oldest first. */
 export function listTransitionEvents(
@@ -17,43 +18,82 @@ export function listTransitionEvents(
   isRestoreSkipped: boolean,
   context: RunContext,
 ): NewEvent[] {
-  const { ringer } = context;
-  const previousZone = getEffectiveZone(previous.sessions);
-  const events: NewEvent[] = [];
+  const { ringer, now } = context;
+  const toMode = next.pendingMode === null ? ringer.mode : null;
+  const descriptions = [
+    ...describeDashboardChange(previous, context),
+    ...describeSessionChanges(previous, next, isRestoreSkipped, context),
+    ...describeRingThroughStart(previous, next),
+  ];
+  const events = descriptions.map((description) =>
+    createEvent(description, ringer.mode, toMode, now),
+  );
 
-  function addEvent(
-    { cause, zone, reason }: EventDescription,
-    fromMode = ringer.mode,
-    toMode = next.pendingMode === null ? ringer.mode : null,
-  ): void {
-    const zoneFields = { zoneId: zone?.id ?? null, zoneName: zone?.name ?? null };
-    events.push({ at: context.now, cause, reason, fromMode, toMode, ...zoneFields });
+  // A change with the phone's own controls happened before this run, so it has its own modes.
+  const zone = getEffectiveZone(previous.sessions);
+  if (zone && previous.observedMode && hasUserChangedRinger(previous, context)) {
+    events.unshift(createEvent({ cause: 'manual', zone }, previous.observedMode, ringer.mode, now));
   }
+  return events;
+}
 
-  const manualChange: EventDescription = { cause: 'manual', zone: previousZone, reason: null };
-  if (previousZone && previous.observedMode && hasUserChangedRinger(previous, context)) {
-    addEvent(manualChange, previous.observedMode, ringer.mode);
-  }
-  if (getSelectedMode(context) !== null) addEvent(manualChange);
-  if (context.trigger.type === 'overrideCleared' && previous.manualMode !== null) {
-    addEvent({ ...manualChange, reason: 'override_cleared' });
-  }
+function createEvent(
+  { cause, zone, reason = null }: EventDescription,
+  fromMode: RingerMode,
+  toMode: RingerMode | null,
+  at: number,
+): NewEvent {
+  return {
+    at,
+    cause,
+    reason,
+    fromMode,
+    toMode,
+    zoneId: zone?.id ?? null,
+    zoneName: zone?.name ?? null,
+  };
+}
 
+function describeDashboardChange(
+  previous: AutomationState,
+  context: RunContext,
+): EventDescription[] {
+  const zone = getEffectiveZone(previous.sessions);
+  if (getSelectedMode(context) !== null) return [{ cause: 'manual', zone }];
+
+  const isOverrideCleared =
+    context.trigger.type === 'overrideCleared' && previous.manualMode !== null;
+  return isOverrideCleared ? [{ cause: 'manual', zone, reason: 'override_cleared' }] : [];
+}
+
+function describeSessionChanges(
+  previous: AutomationState,
+  next: AutomationState,
+  isRestoreSkipped: boolean,
+  context: RunContext,
+): EventDescription[] {
+  const descriptions: EventDescription[] = [];
   const endedSessions = subtractSessions(previous.sessions, next.sessions);
   for (const session of endedSessions) {
-    const isSkipping = isRestoreSkipped && session === endedSessions.at(-1);
-    const cause = isSkipping ? 'restore_skipped' : END_CAUSES[session.zone.type];
-    addEvent({ cause, zone: session.zone, reason: getEndReason(session, context) });
+    const isLastSession = session === endedSessions.at(-1);
+    const cause =
+      isRestoreSkipped && isLastSession ? 'restore_skipped' : END_CAUSES[session.zone.type];
+    descriptions.push({ cause, zone: session.zone, reason: getEndReason(session, context) });
   }
   for (const { zone } of subtractSessions(next.sessions, previous.sessions)) {
     const isEdited = endedSessions.some((session) => session.zone.id === zone.id);
-    addEvent({ cause: START_CAUSES[zone.type], zone, reason: isEdited ? 'zone_edited' : null });
+    const reason = isEdited ? 'zone_edited' : null;
+    descriptions.push({ cause: START_CAUSES[zone.type], zone, reason });
   }
+  return descriptions;
+}
 
-  if (next.ringThroughState === 'active' && previous.ringThroughState !== 'active') {
-    addEvent({ cause: 'contact_override', zone: getEffectiveZone(next.sessions), reason: null });
-  }
-  return events;
+function describeRingThroughStart(
+  previous: AutomationState,
+  next: AutomationState,
+): EventDescription[] {
+  const hasStarted = next.ringThroughState === 'active' && previous.ringThroughState !== 'active';
+  return hasStarted ? [{ cause: 'contact_override', zone: getEffectiveZone(next.sessions) }] : [];
 }
 
 /** Returns `null` if the session ended because the phone left the zone. */

@@ -29,9 +29,14 @@ export function updateLocationSession(
     return pendingEnterIds.includes(getGeofenceId(zone)) ? confirmSession(null, zone, now) : null;
   }
 
-  if (session === null) return null;
-  if (trigger.type === 'boot')
+  return session && applyTrigger(session, zone, context);
+}
+
+/** An exit event only schedules a position check; the result of that check ends the session. */
+function applyTrigger(session: Session, zone: LocationZone, { trigger, now }: RunContext): Session {
+  if (trigger.type === 'boot') {
     return { ...cancelExitChecks(session), isUnconfirmedSinceBoot: true };
+  }
   if (trigger.type === 'geofenceEnter' && trigger.geofenceId === getGeofenceId(zone)) {
     return cancelExitChecks(session);
   }

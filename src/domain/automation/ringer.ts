@@ -17,7 +17,7 @@ export function getPermittedMode(
   return mode === 'silent' && ringer.mode !== 'silent' && !permissions.dndAccess ? 'vibrate' : mode;
 }
 
-/** Returns the mode that the phone should be in, or `null` if the app has no claim on it. */
+/** Returns the mode that the phone should be in, or `null` if the app does not control it. */
 export function getTargetMode(state: AutomationState): RingerMode | null {
   if (state.ringThroughState === 'active') return 'normal';
   const effectiveMode = getEffectiveZone(state.sessions)?.mode;
@@ -39,15 +39,16 @@ export function planRingerWrite(
   selectedMode: RingerMode | null,
   { ringer, permissions }: RunContext,
 ): AutomationState {
-  const isExternalDnd = isExternalDndEnabled(state, ringer);
-  if (isExternalDnd) return { ...state, pendingMode: selectedMode, failedMode: null };
+  if (isExternalDndEnabled(state, ringer)) {
+    return { ...state, pendingMode: selectedMode, failedMode: null };
+  }
 
   const targetMode = selectedMode ?? getTargetMode(state) ?? ringer.mode;
   const pendingMode = getPermittedMode(targetMode, ringer, permissions);
   if (pendingMode === ringer.mode) return applyReadBack({ ...state, pendingMode }, ringer);
 
-  // Silent turns DND on, as does Vibrate without a vibrator. Claiming that DND before the write
-  // survives a process death during it.
+  // Silent turns DND on, as does Vibrate without a vibrator. Ownership of that DND is stored
+  // before the write, so it survives a process death during it.
   return { ...state, observedMode: ringer.mode, pendingMode, isDndOwnedByApp: true };
 }
 
@@ -56,7 +57,7 @@ export function applyReadBack(state: AutomationState, ringer: RingerState): Auto
   const isApplied = ringer.mode === state.pendingMode;
   const isRestored =
     isApplied && state.sessions.length === 0 && state.ringThroughState !== 'active';
-  // DND can appear after the read-back, so the claim on it lasts until the next run.
+  // DND can appear after the read-back, so its ownership lasts until the next run.
   const hasBecomeSilent = ringer.mode === 'silent' && state.observedMode !== 'silent';
   return {
     ...state,

@@ -3,7 +3,7 @@ import type { Trigger } from '../trigger';
 import { getWatchedZones, isLocationZone, type Zone } from '../zone';
 import { detectMovement, getCheckIntervalMs, MAX_CHECK_INTERVAL_MS } from './checkInterval';
 import { getHoldDeadline, isDue } from './session';
-import type { AutomationState, RunContext } from './state';
+import type { AutomationState, RunContext, Session } from './state';
 
 const MIN_WIFI_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 /** Retries a failed write and detects what Android does not report, such as a granted permission. */
@@ -49,19 +49,23 @@ export function schedulePositionCheck(
   return state;
 }
 
-function getPositionDeadlines(state: AutomationState, context: RunContext): (number | null)[] {
-  if (state.nextPositionCheckAt === null) return [];
-  const sessionDeadlines = state.sessions
-    .filter((session) => isLocationZone(session.zone))
-    .flatMap((session) => [session.nextExitCheckAt, getHoldDeadline(session, context)]);
-  return [state.nextPositionCheckAt, ...sessionDeadlines];
+function listSessionDeadlines(
+  sessions: readonly Session[],
+  context: RunContext,
+): (number | null)[] {
+  return sessions.flatMap((session) => [
+    session.nextExitCheckAt,
+    getHoldDeadline(session, context),
+  ]);
 }
 
 export function isPositionCheckDue(state: AutomationState, context: RunContext): boolean {
-  return (
-    state.pendingEnterIds.length > 0 ||
-    getPositionDeadlines(state, context).some((deadline) => isDue(deadline, context.now))
-  );
+  if (state.pendingEnterIds.length > 0) return true;
+  if (state.nextPositionCheckAt === null) return false;
+
+  const locationSessions = state.sessions.filter((session) => isLocationZone(session.zone));
+  const deadlines = [state.nextPositionCheckAt, ...listSessionDeadlines(locationSessions, context)];
+  return deadlines.some((deadline) => isDue(deadline, context.now));
 }
 
 /** Returns whether there is a zone to watch or a mode to restore. */
@@ -77,10 +81,7 @@ export function getAlarmTime(state: AutomationState, context: RunContext): numbe
   const maxDelayMs = isPositionCheckDue(state, context)
     ? POSITION_RETRY_DELAY_MS
     : MAX_RUN_INTERVAL_MS;
-  const sessionDeadlines = state.sessions.flatMap((session) => [
-    session.nextExitCheckAt,
-    getHoldDeadline(session, context),
-  ]);
+  const sessionDeadlines = listSessionDeadlines(state.sessions, context);
   const futureDeadlines = [state.nextPositionCheckAt, ...sessionDeadlines]
     .filter((deadline) => deadline !== null)
     .filter((deadline) => deadline > now);

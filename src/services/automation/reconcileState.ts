@@ -6,8 +6,9 @@ import type { Trigger } from '@/domain/trigger';
 import { addWakeup } from '@/domain/wakeups';
 
 import type { Dependencies } from '../dependencies';
-import { syncGeofences, syncMonitor, syncService } from './monitoring';
 import { readRunContext } from './readContext';
+import { syncGeofences } from './syncGeofences';
+import { syncMonitor, syncService } from './syncMonitor';
 
 const LOCATION_WAKEUP_TRIGGERS: readonly Trigger['type'][] = [
   'geofenceEnter',
@@ -43,7 +44,8 @@ export async function reconcileState(
 
   await syncMonitor(dependencies, state, { ...context, ringer });
   await syncGeofences(dependencies, context);
-  updateHistory(dependencies, context);
+  recordWakeup(dependencies, context);
+  pruneSessions(dependencies, context);
   return { isPositionCheckDue: isPositionCheckDue(state, context) };
 }
 
@@ -56,17 +58,21 @@ function finishWrite(
   const state = applyReadBack(pendingState, ringer);
   const isRingingThrough = state.ringThroughState === 'active' && ringer.mode === 'normal';
   if (isRingingThrough && isCallerImportant && call.status === 'ringing') {
+    // A call that arrived muted stays inaudible after the switch to Normal.
     device.calls.ensureRingtonePlaying();
   }
   stores.automation.commitReadBack(pendingState, state, ringer.mode);
   return state;
 }
 
-function updateHistory({ stores }: Dependencies, { trigger, now }: RunContext): void {
-  if (trigger.type === 'alarm' || trigger.type === 'foreground') {
-    stores.sessions.deleteExpiredSessions(now);
-  }
+function recordWakeup({ stores }: Dependencies, { trigger, now }: RunContext): void {
   if (LOCATION_WAKEUP_TRIGGERS.includes(trigger.type)) {
     stores.settings.setWakeupTimes(addWakeup(stores.settings.getWakeupTimes(), now));
+  }
+}
+
+function pruneSessions({ stores }: Dependencies, { trigger, now }: RunContext): void {
+  if (trigger.type === 'alarm' || trigger.type === 'foreground') {
+    stores.sessions.deleteExpiredSessions(now);
   }
 }

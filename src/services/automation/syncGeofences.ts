@@ -1,7 +1,4 @@
-import { getFailureText, getMonitoringText } from '@/domain/automation/notificationText';
-import { getAlarmTime, isMonitoringRequired } from '@/domain/automation/schedule';
-import type { AutomationState, RunContext } from '@/domain/automation/state';
-import { getAutomationStatus } from '@/domain/automation/status';
+import type { RunContext } from '@/domain/automation/state';
 import type { Trigger } from '@/domain/trigger';
 import { createGeofence, getWatchedZones, isLocationZone } from '@/domain/zone';
 
@@ -15,31 +12,6 @@ const GEOFENCE_LOSS_TRIGGERS: readonly Trigger['type'][] = [
   'locationSwitch',
   'serviceRestart',
 ];
-
-/** Starts, updates or stops the foreground service. */
-export async function syncService(
-  { device }: Dependencies,
-  state: AutomationState,
-  context: RunContext,
-): Promise<void> {
-  if (isMonitoringRequired(state, context.zones)) {
-    await device.monitor.startService(getMonitoringText(getAutomationStatus(state, context)));
-  } else {
-    await device.monitor.stopService();
-  }
-}
-
-/** Brings the alarm, the service and the failure alert in line with `state`. */
-export async function syncMonitor(
-  dependencies: Dependencies,
-  state: AutomationState,
-  context: RunContext,
-): Promise<void> {
-  const { monitor } = dependencies.device;
-  monitor.setAlarm(getAlarmTime(state, context));
-  await syncService(dependencies, state, context);
-  monitor.setFailureAlert(getFailureText(getAutomationStatus(state, context)));
-}
 
 /** Registers the geofences if the registered set is unknown or differs from the stored zones. */
 export async function syncGeofences(
