@@ -3,8 +3,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { checkAutolinking } from './android/autolinking';
-import { checkBundle, checkFeedbackEmailIsRequired } from './android/checkBundle';
+import { checkAutolinking } from './android/checkAutolinking';
+import { checkBundle } from './android/checkBundle';
+import { checkFeedbackEmailIsRequired } from './android/checkFeedbackEmailIsRequired';
 import { checkGeneratedProject } from './android/checkGeneratedProject';
 import { checkModuleManifest } from './android/checkModuleManifest';
 import { checkNativeNames } from './android/checkNativeNames';

@@ -1,6 +1,3 @@
-import assert from 'node:assert/strict';
-
-import { KOTLIN_PACKAGE } from './paths';
 import { runTool } from './runTool';
 
 type ExpoProject = { sourceDir: string; modules: { classifier: string }[]; packages: string[] };
@@ -9,17 +6,6 @@ type ReactNativeResolution = {
   dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
 };
 
-export function checkAutolinking(): void {
-  const classNames = listExpoProjects().flatMap((project) => [
-    ...project.modules.map(({ classifier }) => classifier),
-    ...project.packages,
-  ]);
-  for (const simpleName of ['SottoDeviceModule', 'SottoDevicePackage']) {
-    const expectedClassName = `${KOTLIN_PACKAGE}.${simpleName}`;
-    assert.ok(classNames.includes(expectedClassName), `${expectedClassName} is not autolinked`);
-  }
-}
-
 /** Returns the Gradle project directory of every autolinked library. */
 export function listLibraryDirectories(): string[] {
   const { dependencies }: ReactNativeResolution = JSON.parse(runAutolinking('react-native-config'));
@@ -27,7 +13,7 @@ export function listLibraryDirectories(): string[] {
   return [...listExpoProjects(), ...reactNativeProjects].map((project) => project.sourceDir);
 }
 
-function listExpoProjects(): ExpoProject[] {
+export function listExpoProjects(): ExpoProject[] {
   const { modules }: ExpoResolution = JSON.parse(runAutolinking('resolve'));
   return modules.flatMap(({ projects }) => projects);
 }

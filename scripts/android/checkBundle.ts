@@ -21,13 +21,6 @@ export function checkBundle(platform: 'android' | 'ios', outputDirectory: string
   );
 }
 
-export function checkFeedbackEmailIsRequired(): void {
-  assert.throws(
-    () => runTool(['expo', 'config'], { NODE_ENV: 'production', FEEDBACK_EMAIL: '' }),
-    /FEEDBACK_EMAIL must be set/,
-  );
-}
-
 function readSources(outputDirectory: string): string[] {
   return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
     .filter((name) => name.endsWith('.map'))

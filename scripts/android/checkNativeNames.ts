@@ -54,7 +54,7 @@ function findEnumValues(kotlinFileName: string): Set<string | undefined> {
   return findNames(path.join(KOTLIN_DIRECTORY, kotlinFileName), /^ {2}[A-Z_]+\("(\w+)"\),$/gm);
 }
 
-/** Returns the first capture group of every match of `pattern`, of which there must be one. */
+/** Returns the first capture group of every match of `pattern`. Throws if there is no match. */
 function findNames(sourcePath: string, pattern: RegExp): Set<string | undefined> {
   const matches = [...readFileSync(sourcePath, 'utf8').matchAll(pattern)];
   assert.ok(matches.length > 0, `${pattern} matches nothing in ${sourcePath}`);
