@@ -1,4 +1,4 @@
-import { createTestApp } from '@test/createTestApp';
+import { createTestApp, type TestApp } from '@test/createTestApp';
 
 import { EVENT_CAUSES } from '@/domain/activity';
 
@@ -27,13 +27,22 @@ describe('loadMaximumZones', () => {
 });
 
 describe('loadUsualData', () => {
-  it('creates 5 zones, 5 contacts and 50 events', async () => {
-    const app = await createTestApp();
+  let app: TestApp;
 
+  beforeAll(async () => {
+    app = await createTestApp();
     await loadUsualData(app.device);
+  });
 
+  it('saves 5 zones', () => {
     expect(app.services.zones.listZones()).toHaveLength(5);
+  });
+
+  it('saves 5 contacts', () => {
     expect(app.services.contacts.listContacts()).toHaveLength(5);
+  });
+
+  it('logs 50 events', () => {
     expect(app.services.activity.listEvents()).toHaveLength(50);
   });
 });

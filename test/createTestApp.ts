@@ -1,9 +1,11 @@
+import type { Database as SqlJsDatabase } from 'sql.js';
+
 import type { Position } from '@/domain/geometry';
 import type { PermissionStatuses } from '@/domain/permissions';
 import type { RingerMode } from '@/domain/ringerMode';
 import type { Services } from '@/services/createServices';
 
-import { createTestDatabase, type TestDatabase } from './createTestDatabase';
+import { createTestDatabase } from './createTestDatabase';
 import { FakeDevice } from './fakes/FakeDevice';
 
 /** Monday 8:00 in the local time zone, so that formatted times are the same in every zone. */
@@ -17,7 +19,8 @@ export type TestAppOptions = {
   position?: Position;
 };
 
-export type TestApp = TestDatabase & {
+export type TestApp = {
+  sqlite: SqlJsDatabase;
   device: FakeDevice;
   /** The services of the current process. Reading this opens the app. */
   readonly services: Services;
@@ -32,7 +35,6 @@ export async function createTestApp(options: TestAppOptions = {}): Promise<TestA
   device.location.position = options.position ?? null;
 
   return {
-    database,
     sqlite,
     device,
     get services() {

@@ -8,7 +8,7 @@ import type { Database } from '@/storage/database';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../src/storage/migrations');
 
-export type TestDatabase = { database: Database; sqlite: SqlJsDatabase };
+type TestDatabase = { database: Database; sqlite: SqlJsDatabase };
 
 /** Creates an in-memory SQLite database with the app's migrations applied. */
 export async function createTestDatabase(): Promise<TestDatabase> {

@@ -1,5 +1,6 @@
 import { computeDestinationPoint } from 'geolib';
 
+import type { EventCause } from '@/domain/activity';
 import type { Coordinates, Position } from '@/domain/geometry';
 import type { LocationZone, WifiZone, Zone } from '@/domain/zone';
 
@@ -71,7 +72,7 @@ export function sendGeofenceEvent(
 }
 
 /** Returns the causes of the logged events, oldest first. */
-export function listEventCauses(app: TestApp): string[] {
+export function listEventCauses(app: TestApp): EventCause[] {
   return app.services.activity
     .listEvents()
     .map((event) => event.cause)

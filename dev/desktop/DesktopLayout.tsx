@@ -17,8 +17,9 @@ export function DesktopLayout(): ReactElement {
 
   useEffect(() => {
     function handleMessage({ data }: MessageEvent): void {
-      if (data === SIMULATOR_STARTED_MESSAGE)
+      if (data === SIMULATOR_STARTED_MESSAGE) {
         setSimulator(iframeRef.current?.contentWindow?.simulator);
+      }
     }
     window.addEventListener('message', handleMessage);
     return () => window.removeEventListener('message', handleMessage);

@@ -13,8 +13,7 @@ const WIFI_EXIT_DELAY_MS = 30 * SECOND_MS;
 /** Moves the phone and delivers the geofence events without the geofencer's usual delay. */
 export async function movePhone(device: FakeDevice, position: Position | null): Promise<void> {
   await device.setPosition(position);
-  const events = device.location.detectGeofenceEvents();
-  await device.deliverGeofenceEvents(events.filter(device.shouldDeliverEvent));
+  await device.runGeofencer();
 }
 
 /** Disconnects and advances the time until the app treats the connection as ended. */

@@ -51,12 +51,20 @@ describe('saveZone', () => {
     expect(await saveLocationZone(app, { name })).toMatchObject({ name });
   });
 
-  it('trims the name but keeps the SSID as typed', async () => {
+  it('trims the name', async () => {
     const app = await createTestApp();
 
-    await saveWifiZone(app, { name: ' Cafe ', ssid: ' Free WiFi ' });
+    await saveWifiZone(app, { name: ' Cafe ' });
 
-    expect(app.services.zones.listZones()).toMatchObject([{ name: 'Cafe', ssid: ' Free WiFi ' }]);
+    expect(app.services.zones.listZones()).toMatchObject([{ name: 'Cafe' }]);
+  });
+
+  it('keeps the SSID as typed', async () => {
+    const app = await createTestApp();
+
+    await saveWifiZone(app, { ssid: ' Free WiFi ' });
+
+    expect(app.services.zones.listZones()).toMatchObject([{ ssid: ' Free WiFi ' }]);
   });
 
   it('stores SQL syntax in a name as text', async () => {
@@ -95,8 +103,9 @@ describe('saveZone', () => {
 describe('with 100 location zones, saveZone', () => {
   async function createFullApp() {
     const app = await createTestApp();
-    for (let index = 1; index < 100; index += 1)
+    for (let index = 1; index < 100; index += 1) {
       await saveLocationZone(app, { name: `Zone ${index}` });
+    }
     return { app, zone: await saveLocationZone(app) };
   }
 

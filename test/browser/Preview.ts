@@ -79,8 +79,9 @@ export class Preview {
   }
 
   private recordProblem(text: string): void {
-    if (!this.allowedPatterns.some((pattern) => pattern.test(text)))
+    if (!this.allowedPatterns.some((pattern) => pattern.test(text))) {
       this.consoleProblems.push(text);
+    }
   }
 }
 

@@ -39,7 +39,7 @@ const FIXED_RESULTS: AddressResult[] = [
   {
     kind: 'coordinates',
     label: '52.0946, 5.1236',
-    description: 'Coordinates',
+    description: 'Exact point',
     lat: 52.0946,
     lng: 5.1236,
   },

@@ -134,6 +134,12 @@ export class FakeDevice implements Device {
     this.shouldDeliverEvent = () => isEnabled;
   }
 
+  /** Delivers the events for the current position, without waiting for the geofencer's interval. */
+  runGeofencer(): Promise<void> {
+    const events = this.location.detectGeofenceEvents();
+    return this.deliverGeofenceEvents(events.filter((event) => this.shouldDeliverEvent(event)));
+  }
+
   /** Delivers `events` concurrently, as Android does. */
   async deliverGeofenceEvents(events: readonly GeofenceEvent[]): Promise<void> {
     const runs = events.map((event) => this.process.wakeApp(event));
@@ -186,8 +192,7 @@ export class FakeDevice implements Device {
   private scheduleGeofencer(): void {
     this.clock.setTimer('geofencer', this.clock.now + GEOFENCER_INTERVAL_MS, () => {
       this.scheduleGeofencer();
-      const events = this.location.detectGeofenceEvents();
-      return this.deliverGeofenceEvents(events.filter((event) => this.shouldDeliverEvent(event)));
+      return this.runGeofencer();
     });
   }
 }

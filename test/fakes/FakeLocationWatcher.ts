@@ -36,8 +36,9 @@ export class FakeLocationWatcher implements LocationWatcher {
     for (const geofence of this.geofences) {
       const isInside = getDistanceM(geofence, position) <= geofence.radiusM;
       const type = isInside ? 'geofenceEnter' : 'geofenceExit';
-      if (this.lastEventTypes.get(geofence.id) !== type)
+      if (this.lastEventTypes.get(geofence.id) !== type) {
         events.push({ type, geofenceId: geofence.id });
+      }
       this.lastEventTypes.set(geofence.id, type);
     }
     return events;

@@ -3,7 +3,7 @@ import type { Services } from '@/services/createServices';
 
 import type { FakeBackgroundMonitor } from './FakeBackgroundMonitor';
 
-/** The app's process: who starts it, and which triggers reach it. */
+/** The app's process: what starts it, and which triggers reach it. */
 export class FakeProcess {
   isPoweredOn = true;
   isAppVisible = false;

@@ -75,12 +75,19 @@ describe('getStatuses', () => {
 });
 
 describe('requestPermission', () => {
+  it('requests the call log together with the phone state', async () => {
+    answerPromptsWith('granted');
+
+    await control.requestPermission('phoneState');
+
+    expect(requestMultiple).toHaveBeenCalledWith([PHONE_STATE, CALL_LOG]);
+  });
+
   it('opens no settings page after a denied prompt', async () => {
     answerPromptsWith('denied');
 
     await control.requestPermission('phoneState');
 
-    expect(requestMultiple).toHaveBeenCalledWith([PHONE_STATE, CALL_LOG]);
     expect(Linking.openSettings).not.toHaveBeenCalled();
   });
 
