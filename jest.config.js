@@ -15,6 +15,10 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
+  // Jest warns about a worker that takes over 500 ms to exit, as one of 1 GB can on a busy machine.
+  workerIdleMemoryLimit: '300MB',
+  // A global lookup is slow in Jest's sandbox, and Drizzle makes many for each query.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'Symbol'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/setup/mockNativeLibraries.ts',
