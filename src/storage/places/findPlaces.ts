@@ -76,7 +76,7 @@ async function findByName(database: PlacesDatabase, key: string): Promise<Match[
     $lastKey: key + LAST_CODE_POINT,
     $penalty: 0,
   });
-  return rows.map((row) => matchSchema.parse(row));
+  return matchSchema.array().parse(rows);
 }
 
 async function findByNameAndArea(
@@ -90,7 +90,7 @@ async function findByNameAndArea(
     $penalty: AREA_MATCH_PENALTY,
     $areaPattern: `% ${areaWords.join('% ')}%`,
   });
-  return rows.map((row) => matchSchema.parse(row));
+  return matchSchema.array().parse(rows);
 }
 
 function createMatchSql(conditionSql: string): string {
