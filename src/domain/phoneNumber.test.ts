@@ -26,12 +26,19 @@ describe('normalizePhoneNumber', () => {
     expect(normalizePhoneNumber('111', 'GB')).toEqual({ number: '111', displayNumber: '111' });
   });
 
-  it.each(['', '+', '12', 'call me', 'room 101', 'a@example.com', '1'.repeat(18)])(
-    'rejects "%s"',
-    (text) => {
-      expect(normalizePhoneNumber(text, 'GB')).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    '+',
+    '12',
+    '000',
+    '+44 7400 12',
+    'call me',
+    'room 101',
+    'a@example.com',
+    '1'.repeat(18),
+  ])('rejects "%s"', (text) => {
+    expect(normalizePhoneNumber(text, 'GB')).toBeNull();
+  });
 
   it('gives the national and E.164 forms of every mobile example the same digits', () => {
     const mismatchedRegions = getCountries().filter((region) => {

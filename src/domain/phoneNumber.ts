@@ -38,6 +38,8 @@ export function normalizePhoneNumber(
     return { number: parseDigits(parsed.number), displayNumber: parsed.formatInternational() };
   }
 
+  // Only a local number, such as a short code, can be valid without parsing.
+  if (textWithPlus.startsWith('+')) return null;
   const digits = parseDigits(visibleText);
   const hasOnlyDigits = visibleText.replace(PUNCTUATION, '').length === digits.length;
   const hasValidLength = digits.length >= MIN_DIGIT_COUNT && digits.length <= MAX_DIGIT_COUNT;
