@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { showToast } from '@/components/ui/Toast';
+import { INITIAL_ROW_COUNT, RENDERED_VIEWPORT_COUNT } from '@/constants/lists';
 import type { ImportantContact } from '@/domain/contact';
 import { formatCount } from '@/domain/text';
 import { useDeleteContactMutation, useRestoreContactMutation } from '@/hooks/useContacts';
@@ -44,7 +44,7 @@ export function ContactList({ contacts, header }: ContactListProps): ReactElemen
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={contacts}
         keyExtractor={(contact) => contact.id}
         renderItem={({ item: contact }) => (
@@ -58,8 +58,8 @@ export function ContactList({ contacts, header }: ContactListProps): ReactElemen
             />
           </View>
         )}
-        // The default keeps the visible rows in position, which hides a new first contact.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal }}
         ListHeaderComponent={

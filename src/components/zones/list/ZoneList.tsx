@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { INITIAL_ROW_COUNT, RENDERED_VIEWPORT_COUNT } from '@/constants/lists';
 import type { AutomationStatus } from '@/domain/automation/status';
 import { isLocationZone, type Zone } from '@/domain/zone';
 import { useContentPadding } from '@/hooks/useContentPadding';
@@ -24,7 +24,7 @@ function getZoneState(zone: Zone, status: AutomationStatus): ZoneState {
 export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
   const contentPadding = useContentPadding();
   const locationZones = useMemo(() => zones.filter(isLocationZone), [zones]);
-  const listRef = useRef<FlashListRef<Zone>>(null);
+  const listRef = useRef<FlatList<Zone>>(null);
   const previousCountRef = useRef(zones.length);
 
   /** A new zone is the last row, which may be outside the viewport. */
@@ -35,7 +35,7 @@ export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={zones}
       extraData={status}
@@ -48,8 +48,8 @@ export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
         </View>
       }
       ListFooterComponent={zones.length > 1 ? <OverlapNote /> : null}
-      // The default would scroll a banner or a map that appears above the rows out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDERED_VIEWPORT_COUNT}
       onContentSizeChange={scrollToNewZone}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={contentPadding}
