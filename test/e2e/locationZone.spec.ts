@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../browser/test';
-import { openNewZone } from '../screenshots/zoneSteps';
+import { openNewZone } from '../browser/zoneSteps';
 import { expectDashboardMode, openTab, saveZone, selectMode } from './steps';
 
 test.describe('a Silent zone drawn on the map while the phone is on Vibrate', () => {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { test } from '../browser/test';
-import { openZone } from '../screenshots/zoneSteps';
+import { openZone } from '../browser/zoneSteps';
 
 // The camera then has its final position as soon as the editor is open.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { HOUR_MS } from '../../src/domain/duration';
 import { test } from '../browser/test';
-import { openNewZone } from '../screenshots/zoneSteps';
+import { openNewZone } from '../browser/zoneSteps';
 import { expectDashboardMode, pressButton, saveZone } from './steps';
 
 async function expectExplanation(page: Page, expectedText: string): Promise<void> {

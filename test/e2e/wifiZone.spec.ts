@@ -1,5 +1,5 @@
 import { test } from '../browser/test';
-import { openNewZone } from '../screenshots/zoneSteps';
+import { openNewZone } from '../browser/zoneSteps';
 import { expectDashboardMode, pressButton, saveZone } from './steps';
 
 test.describe('acceptance check 5: a Vibrate zone for the current network', () => {

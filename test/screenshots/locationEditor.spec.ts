@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { captureState } from '../browser/captureState';
 import { SMALL_PHONE_VIEWPORT } from '../browser/viewports';
-import { openNewZone, openUnreadableZone, openZone } from './zoneSteps';
+import { openNewZone, openUnreadableZone, openZone } from '../browser/zoneSteps';
 
 /** The sheet starts collapsed only on a short screen. */
 async function expandSheet(page: Page): Promise<void> {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureState } from '../browser/captureState';
-import { openNewZone, openUnreadableZone, openZone } from './zoneSteps';
+import { openNewZone, openUnreadableZone, openZone } from '../browser/zoneSteps';
 
 captureState('wifi-editor-connected', async ({ preview, page }) => {
   await preview.open();

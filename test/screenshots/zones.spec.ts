@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { SAMPLE_ZONES } from '../../dev/sampleData';
 import { captureState } from '../browser/captureState';
-import { openZones } from './zoneSteps';
+import { openZones } from '../browser/zoneSteps';
 
 captureState('zones-empty', async ({ preview, page }) => {
   await preview.open();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Preview } from '../browser/Preview';
+import type { Preview } from './Preview';
 
 export async function openZones(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Zones' }).click();
