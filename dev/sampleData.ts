@@ -16,7 +16,7 @@ export function createPosition({ lat, lng }: Coordinates): Position {
 /** Inside the sample Office zone. */
 export const DESK_POSITION = createPosition(offsetCoordinates(TOWN_CENTER, 70, -90));
 /** Outside every sample zone and every generated zone. */
-const HOME_POSITION = createPosition(offsetCoordinates(TOWN_CENTER, -1500, 600));
+export const HOME_POSITION = createPosition(offsetCoordinates(TOWN_CENTER, -1500, 600));
 
 export const OFFICE_SSID = 'Studio-5G';
 
@@ -119,53 +119,7 @@ export async function loadMaximumZones(device: FakeDevice): Promise<void> {
   }
 }
 
-/** The benchmark's usual set: 5 zones, 5 contacts and 50 events. The phone ends outside the zones. */
-export async function loadUsualData(device: FakeDevice): Promise<void> {
-  await saveSampleZones(device);
-  await addNumberedContacts(device, 5);
-  await simulateWorkdays(device, 25);
-}
-
-/**
- * The benchmark's large set: 100 location zones, 100 Wi-Fi zones, 1,000 contacts and the last 500
- * events of a simulated year. The phone ends outside the zones.
- */
-export async function loadLargeData(device: FakeDevice): Promise<void> {
-  await device.setPosition(HOME_POSITION);
-  await loadMaximumZones(device);
-  for (let number = 1; number <= 100; number += 1) {
-    const fields = { name: `Network ${number}`, ssid: `Network-${number}` };
-    await device
-      .openApp()
-      .zones.saveZone({ type: 'wifi', mode: 'vibrate', enabled: true, ...fields });
-  }
-  await addNumberedContacts(device, 1000);
-  await simulateWorkdays(device, 365);
-}
-
-/** Returns the number of the benchmark contact at `index`, from 0 to 999. */
-export function getContactNumber(index: number): string {
-  return `+1 ${201 + Math.floor(index / 100)} 555 0${100 + (index % 100)}`;
-}
-
-async function saveSampleZones(device: FakeDevice): Promise<void> {
+export async function saveSampleZones(device: FakeDevice): Promise<void> {
   await device.setPosition(HOME_POSITION);
   for (const zone of Object.values(SAMPLE_ZONES)) await device.openApp().zones.saveZone(zone);
-}
-
-async function addNumberedContacts(device: FakeDevice, contactCount: number): Promise<void> {
-  const { contacts } = device.openApp();
-  for (let index = 0; index < contactCount; index += 1) {
-    await contacts.addContact({ name: `Contact ${index + 1}`, number: getContactNumber(index) });
-  }
-}
-
-/** Each day logs one enter event and one exit event. */
-async function simulateWorkdays(device: FakeDevice, dayCount: number): Promise<void> {
-  for (let day = 0; day < dayCount; day += 1) {
-    await device.setPosition(DESK_POSITION);
-    await device.advanceTime(8 * HOUR_MS);
-    await device.setPosition(HOME_POSITION);
-    await device.advanceTime(16 * HOUR_MS);
-  }
 }
