@@ -8,6 +8,7 @@ import { PermissionList } from '@/components/health/PermissionList';
 import { PrivacyNote } from '@/components/health/PrivacyNote';
 import { WarningBanners } from '@/components/health/WarningBanners';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -32,11 +33,14 @@ export function HealthScreen({ navigation, route }: RootScreenProps<'Health'>): 
       hasFooterDivider
       footer={
         route.params?.isOnboarding && (
-          <Button
-            label="Continue"
-            variant={hasMissingPermissions ? 'tonal' : 'primary'}
-            onPress={navigation.goBack}
-          />
+          <>
+            <Button
+              label="Continue"
+              variant={hasMissingPermissions ? 'tonal' : 'primary'}
+              onPress={navigation.goBack}
+            />
+            <DoubleTapGuard />
+          </>
         )
       }
     >

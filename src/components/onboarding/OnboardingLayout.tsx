@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 
 import { PageDots } from './PageDots';
@@ -34,6 +35,7 @@ export function OnboardingLayout({
             label={isLastPage ? 'Set up permissions' : 'Next'}
             onPress={isLastPage ? onFinish : () => onPageChange(pageIndex + 1)}
           />
+          <DoubleTapGuard key={pageIndex} />
         </>
       }
     >

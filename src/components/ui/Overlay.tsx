@@ -5,6 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/useTheme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 type OverlayProps = { label: string; isOpen: boolean; onClose: () => void; children: ReactNode };
 
 /** A dimmed window above the app. It confines screen reader focus, and hardware back closes it. */
@@ -26,6 +28,7 @@ export function Overlay({ label, isOpen, onClose, children }: OverlayProps): Rea
       {/* On Android a Modal is a separate window, so gestures need their own root view. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.scrim }}>
         {children}
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );
