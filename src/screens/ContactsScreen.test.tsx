@@ -1,9 +1,10 @@
 import { createTestApp, type TestApp } from '@test/createTestApp';
-import { DAYCARE_CONTACT } from '@test/fixtures';
+import { createAppInZone, DAYCARE_CONTACT } from '@test/fixtures';
 import { pressControl, renderApp } from '@test/renderApp';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { MOTION } from '@/constants/tokens';
 import type { ContactPickResult } from '@/device/ContactPicker';
 
 const DAYCARE_ROW = { name: /\+44 7400 123456/ };
@@ -37,6 +38,15 @@ async function fillForm(name: string, number: string): Promise<void> {
   await openForm();
   await fireEventAsync.changeText(screen.getByLabelText('Name'), name);
   await fireEventAsync.changeText(screen.getByLabelText('Phone number'), number);
+}
+
+async function dismissSheet(): Promise<void> {
+  await fireEventAsync.press(screen.getByTestId('backdrop'));
+}
+
+async function deleteContact(rowName: RegExp): Promise<void> {
+  await pressControl('button', rowName);
+  await pressControl('button', 'Delete contact');
 }
 
 describe('ContactsScreen', () => {
@@ -90,6 +100,32 @@ describe('the ring-through notice', () => {
     await pressControl('button', 'Fix');
 
     expect(await screen.findByText('Ring-through is on')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { mode: 'silent', expectedTitle: 'Ring-through is inactive' },
+    { mode: 'vibrate', expectedTitle: 'Ring-through is on' },
+  ] as const)(
+    'says "$expectedTitle" on $mode without DND access',
+    async ({ mode, expectedTitle }) => {
+      const { app } = await createAppInZone({ zone: { mode } });
+      await app.services.contacts.addContact(DAYCARE_CONTACT);
+      await app.device.setPermission('dndAccess', false);
+
+      await openContacts(app);
+
+      expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    },
+  );
+
+  it('opens the DND access page on Fix when Silent cannot be ended', async () => {
+    const { app } = await createAppInZone();
+    await app.device.setPermission('dndAccess', false);
+    await openContacts(app);
+
+    await pressControl('button', 'Fix');
+
+    expect(app.device.permissions.openedScreens).toEqual(['dndAccess']);
   });
 
   it('says that the user’s own Do Not Disturb pauses ring-through', async () => {
@@ -221,7 +257,7 @@ describe('manual entry', () => {
   it('keeps the input when the sheet is dismissed', async () => {
     await openContacts();
     await fillForm('School', '07400');
-    await pressControl('button', 'Close');
+    await dismissSheet();
 
     await openForm();
 
@@ -232,11 +268,22 @@ describe('manual entry', () => {
   it('asks before leaving the screen with unsaved input', async () => {
     await openContacts();
     await fillForm('School', '07400');
-    await pressControl('button', 'Close');
+    await dismissSheet();
 
     await pressControl('button', 'Back');
 
     expect(screen.getByText('Discard the new contact?')).toBeOnTheScreen();
+  });
+
+  it('reopens the form on "Keep editing"', async () => {
+    await openContacts();
+    await fillForm('School', '07400');
+    await dismissSheet();
+    await pressControl('button', 'Back');
+
+    await pressControl('button', 'Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('School');
   });
 });
 
@@ -244,8 +291,7 @@ describe('deleting a contact', () => {
   it('works from the contact’s sheet', async () => {
     await openContactsWithDaycare();
 
-    await pressControl('button', DAYCARE_ROW.name);
-    await pressControl('button', 'Delete contact');
+    await deleteContact(DAYCARE_ROW.name);
 
     expect(await screen.findByText('No important contacts yet')).toBeOnTheScreen();
   });
@@ -272,11 +318,40 @@ describe('deleting a contact', () => {
 
   it('is reverted by Undo', async () => {
     await openContactsWithDaycare();
-    await pressControl('button', DAYCARE_ROW.name);
-    await pressControl('button', 'Delete contact');
+    await deleteContact(DAYCARE_ROW.name);
 
     await pressControl('button', 'Undo');
 
     expect(await screen.findByRole('button', DAYCARE_ROW)).toBeOnTheScreen();
+  });
+});
+
+describe('Undo after a second deletion', () => {
+  async function deleteFirstOfTwoContacts(): Promise<TestApp> {
+    const app = await createTestApp();
+    await app.services.contacts.addContact(DAYCARE_CONTACT);
+    await app.services.contacts.addContact({ name: 'School', number: WORK_NUMBER.number });
+    await openContacts(app);
+    await deleteContact(/Daycare/);
+    return app;
+  }
+
+  it('restores both contacts', async () => {
+    const app = await deleteFirstOfTwoContacts();
+    await deleteContact(/School/);
+
+    await pressControl('button', 'Undo');
+
+    expect(app.services.contacts.countContacts()).toBe(2);
+  });
+
+  it('does not restore a contact whose toast has expired', async () => {
+    const app = await deleteFirstOfTwoContacts();
+    await act(() => jest.advanceTimersByTimeAsync(MOTION.actionToastDurationMs));
+    await deleteContact(/School/);
+
+    await pressControl('button', 'Undo');
+
+    expect(app.services.contacts.listContacts()).toMatchObject([{ name: 'School' }]);
   });
 });

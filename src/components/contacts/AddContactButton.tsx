@@ -26,6 +26,10 @@ export function AddContactButton(): ReactElement {
     setSheet(null);
   }
 
+  function openForm(): void {
+    setSheet({ type: 'form' });
+  }
+
   function openPicker(): void {
     closeSheet();
     pickContact(undefined, { onSuccess: handlePickOutcome });
@@ -59,7 +63,7 @@ export function AddContactButton(): ReactElement {
         <ContactSourceSheet
           isPickerDenied={sheet.isPickerDenied}
           onPickContact={openPicker}
-          onEnterNumber={() => setSheet({ type: 'form' })}
+          onEnterNumber={openForm}
           onClose={closeSheet}
         />
       )}
@@ -78,6 +82,7 @@ export function AddContactButton(): ReactElement {
           confirmAddition(contact);
         }}
         onClose={closeSheet}
+        onReopen={openForm}
       />
     </>
   );

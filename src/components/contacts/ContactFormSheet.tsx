@@ -15,6 +15,7 @@ type ContactFormSheetProps = {
   isOpen: boolean;
   onAdded: (contact: ImportantContact) => void;
   onClose: () => void;
+  onReopen: () => void;
 };
 
 /** Stays mounted while closed, so that the typed text survives an accidental dismissal. */
@@ -22,6 +23,7 @@ export function ContactFormSheet({
   isOpen,
   onAdded,
   onClose,
+  onReopen,
 }: ContactFormSheetProps): ReactElement {
   const { control, formState, handleSubmit, reset, setError, setFocus } = useForm<ContactInput>({
     resolver: zodResolver(useContactSchema(), undefined, { raw: true }),
@@ -92,7 +94,8 @@ export function ContactFormSheet({
       <DiscardGuard
         isEnabled={formState.isDirty}
         title="Discard the new contact?"
-        message="You started entering a contact and haven’t saved it. Tap Add to finish it."
+        message="You started entering a contact and haven’t saved it."
+        onKeepEditing={onReopen}
       />
     </>
   );

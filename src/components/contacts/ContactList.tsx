@@ -2,15 +2,14 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { showToast } from '@/components/ui/Toast';
 import { INITIAL_ROW_COUNT, RENDERED_VIEWPORT_COUNT } from '@/constants/lists';
 import type { ImportantContact } from '@/domain/contact';
 import { formatCount } from '@/domain/text';
-import { useDeleteContactMutation, useRestoreContactMutation } from '@/hooks/useContacts';
 import { useContentPadding } from '@/hooks/useContentPadding';
 
 import { ContactRow } from './ContactRow';
 import { ContactSheet } from './ContactSheet';
+import { useUndoableDelete } from './useUndoableDelete';
 
 type ContactListProps = {
   contacts: ImportantContact[];
@@ -20,20 +19,14 @@ type ContactListProps = {
 
 export function ContactList({ contacts, header }: ContactListProps): ReactElement {
   const { paddingHorizontal } = useContentPadding();
-  const { mutate: restoreContact } = useRestoreContactMutation();
-  const deleteMutation = useDeleteContactMutation((contact) =>
-    showToast({
-      message: `${contact.name} deleted`,
-      action: { label: 'Undo', onPress: () => restoreContact(contact) },
-    }),
-  );
+  const deleteWithUndo = useUndoableDelete();
   const [selectedContact, setSelectedContact] = useState<ImportantContact | null>(null);
   const [swipedContactId, setSwipedContactId] = useState<string | null>(null);
 
   function deleteContact(contact: ImportantContact): void {
     setSelectedContact(null);
     setSwipedContactId(null);
-    deleteMutation.mutate(contact);
+    deleteWithUndo(contact);
   }
 
   function updateSwipedContact(contactId: string, isSwiped: boolean): void {

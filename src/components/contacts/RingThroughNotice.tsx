@@ -25,6 +25,15 @@ export function RingThroughNotice({
       />
     );
   }
+  if (status.mode === 'silent' && !status.permissions.dndAccess && !status.isExternalDndEnabled) {
+    return (
+      <Banner
+        title="Ring-through is inactive"
+        message="Allow Do Not Disturb access so Sotto can turn off Silent for a call."
+        action={{ label: 'Fix', onPress: () => fixPermission('dndAccess') }}
+      />
+    );
+  }
   if (!hasContacts) return null;
   if (status.isExternalDndEnabled) {
     return (

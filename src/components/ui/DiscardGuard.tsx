@@ -9,10 +9,16 @@ type DiscardGuardProps = {
   isEnabled: boolean;
   title: string;
   message: string;
+  onKeepEditing?: () => void;
 };
 
 /** Asks for confirmation before its screen is removed, including by hardware back. */
-export function DiscardGuard({ isEnabled, title, message }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({
+  isEnabled,
+  title,
+  message,
+  onKeepEditing,
+}: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -26,6 +32,11 @@ export function DiscardGuard({ isEnabled, title, message }: DiscardGuardProps): 
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
+  function keepEditing(): void {
+    setBlockedAction(null);
+    onKeepEditing?.();
+  }
+
   return (
     <ConfirmDialog
       isDestructive
@@ -36,7 +47,7 @@ export function DiscardGuard({ isEnabled, title, message }: DiscardGuardProps): 
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={dispatchBlockedAction}
-      onCancel={() => setBlockedAction(null)}
+      onCancel={keepEditing}
     />
   );
 }
