@@ -59,6 +59,16 @@ describe('ActivityScreen', () => {
     expect(await screen.findByText('Stayed on Normal')).toBeOnTheScreen();
   });
 
+  it('shows the switch caused by an edit in only one of its two rows', async () => {
+    const { app, zone } = await createAppInZone();
+    await app.services.zones.saveZone({ ...zone, mode: 'vibrate' });
+
+    await openActivity(app);
+
+    expect(await screen.findByLabelText(/^You edited Office. Silent to Vibrate/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Still at Office. After your edit: Vibrate/)).toBeOnTheScreen();
+  });
+
   it('shows a new event while it is open', async () => {
     const { app } = await createAppInZone();
     await openActivity(app);
@@ -150,6 +160,16 @@ describe('the zone filter', () => {
     await pressControl('radio', 'Studio');
 
     expect(screen.getByText('No events for Studio')).toBeOnTheScreen();
+  });
+
+  it('selects All when the selected zone is deleted with events', async () => {
+    const { app, zone } = await createAppInZone();
+    await openActivity(app);
+    await pressControl('radio', 'Office');
+
+    await act(() => app.services.zones.deleteZone(zone.id));
+
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
   });
 
   it('selects All when the selected zone is deleted without events', async () => {

@@ -23,9 +23,11 @@ type EventListProps = {
 export function EventList({ events, filterZones, header }: EventListProps): ReactElement {
   const { now, formatTime } = useClock();
   const contentPadding = useContentPadding();
-  const [selectedZoneId, setSelectedZoneId] = useState<string | null>(null);
-  // A selected zone without events leaves `filterZones` when it is deleted.
-  const selectedZone = filterZones.find((zone) => zone.id === selectedZoneId);
+  const [selection, setSelection] = useState<FilterZone | null>(null);
+  // Deleting a zone removes its chip or moves it to the end, so that also clears the filter.
+  const selectedZone = filterZones.find(
+    (zone) => zone.id === selection?.id && zone.isDeleted === selection.isDeleted,
+  );
   const visibleEvents = selectedZone
     ? events.filter((event) => event.zoneId === selectedZone.id)
     : events;
@@ -65,7 +67,7 @@ export function EventList({ events, filterZones, header }: EventListProps): Reac
             <ZoneFilter
               zones={filterZones}
               selectedZoneId={selectedZone?.id ?? null}
-              onSelect={setSelectedZoneId}
+              onSelect={setSelection}
             />
           )}
         </View>

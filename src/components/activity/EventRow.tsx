@@ -11,7 +11,7 @@ import type { ActivityEvent, EventCause, EventReason } from '@/domain/activity';
 import { MODE_LABELS } from '@/domain/ringerMode';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
-import { getEventTitle } from './getEventTitle';
+import { getEventTitle, isSessionRestart } from './getEventTitle';
 
 const ICONS: Record<EventCause | EventReason, IconName> = {
   enter: 'enter-outline',
@@ -49,11 +49,14 @@ export function EventRow({
   const hasLargeText = useHasLargeText();
   const { cause, reason, zoneName, fromMode, toMode } = event;
   const title = getEventTitle(event);
-  const hasModeChanged = fromMode !== toMode;
+  // The preceding row, of the edit itself, already shows a restart's mode change.
+  const isRestart = isSessionRestart(event);
+  const hasModeChanged = fromMode !== toMode && !isRestart;
+  const unchangedPrefix = isRestart ? 'After your edit: ' : 'Stayed on ';
   const zonePrefix = CAUSES_WITH_ZONE_PREFIX.includes(cause) ? zoneName : null;
   const spokenChange = hasModeChanged
     ? `${MODE_LABELS[fromMode]} to ${MODE_LABELS[toMode]}`
-    : `Stayed on ${MODE_LABELS[toMode]}`;
+    : `${unchangedPrefix}${MODE_LABELS[toMode]}`;
   const topClass = isFirstOfDay ? 'rounded-t-card border-t' : '';
   const bottomClass = isLastOfDay ? 'rounded-b-card border-b' : '';
   const timeText = (
@@ -75,7 +78,7 @@ export function EventRow({
         subtitle={
           <>
             {zonePrefix && `${zonePrefix} · `}
-            {hasModeChanged ? `${MODE_LABELS[fromMode]} → ` : 'Stayed on '}
+            {hasModeChanged ? `${MODE_LABELS[fromMode]} → ` : unchangedPrefix}
             <Text variant="inline" tone={toMode}>
               {MODE_LABELS[toMode]}
             </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { ChoiceChip } from '@/components/ui/Chip';
@@ -8,29 +8,36 @@ type ZoneFilterProps = {
   zones: FilterZone[];
   /** `null` selects all events. */
   selectedZoneId: string | null;
-  onSelect: (zoneId: string | null) => void;
+  onSelect: (zone: FilterZone | null) => void;
 };
 
 export function ZoneFilter({ zones, selectedZoneId, onSelect }: ZoneFilterProps): ReactElement {
-  const options = [
-    { id: null, label: 'All' },
-    ...zones.map(({ id, name, isDeleted }) => ({
-      id,
-      label: isDeleted ? `${name} (deleted)` : name,
-    })),
-  ];
+  const listRef = useRef<FlatList<FilterZone>>(null);
+
+  // Deleting the selected zone selects "All", which may have been scrolled out of view.
+  useEffect(() => {
+    if (selectedZoneId === null) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [selectedZoneId]);
 
   return (
     <View role="radiogroup" aria-label="Filter by zone" className="-mx-gutter">
       <FlatList
+        ref={listRef}
         horizontal
-        data={options}
-        keyExtractor={({ id }) => id ?? 'all'}
-        renderItem={({ item: { id, label } }) => (
+        data={zones}
+        keyExtractor={(zone) => zone.id}
+        ListHeaderComponent={
           <ChoiceChip
-            label={label}
-            isSelected={id === selectedZoneId}
-            onSelect={() => onSelect(id)}
+            label="All"
+            isSelected={selectedZoneId === null}
+            onSelect={() => onSelect(null)}
+          />
+        }
+        renderItem={({ item: zone }) => (
+          <ChoiceChip
+            label={zone.isDeleted ? `${zone.name} (deleted)` : zone.name}
+            isSelected={zone.id === selectedZoneId}
+            onSelect={() => onSelect(zone)}
           />
         )}
         showsHorizontalScrollIndicator={false}

@@ -9,8 +9,8 @@ describe('getEventTitle', () => {
     ['manual', null, 'You changed the mode'],
     ['contact_override', null, 'Important call rang through'],
     ['restore_skipped', null, 'Left Office, kept your choice'],
-    ['enter', 'zone_edited', 'Applied changes to Office'],
-    ['wifi_connect', 'zone_edited', 'Applied changes to Office'],
+    ['enter', 'zone_edited', 'Still at Office'],
+    ['wifi_connect', 'zone_edited', 'Still connected to Office'],
     ['exit', 'zone_edited', 'You edited Office'],
     ['exit', 'zone_deleted', 'You deleted Office'],
     ['exit', 'permission_lost', 'Paused Office for a missing permission'],
@@ -24,7 +24,7 @@ describe('getEventTitle', () => {
     );
   });
 
-  it('does not say that a call rang through when the switch to Normal failed', () => {
+  it('says that a call could not ring when the switch to Normal failed', () => {
     const title = getEventTitle({
       cause: 'contact_override',
       reason: null,
@@ -32,6 +32,6 @@ describe('getEventTitle', () => {
       toMode: 'silent',
     });
 
-    expect(title).toBe('Important call came in');
+    expect(title).toBe('Important call couldn’t ring');
   });
 });

@@ -9,19 +9,28 @@ const REASON_TITLES: Record<EventReason, (zoneName: string) => string> = {
   override_cleared: () => 'You resumed automatic switching',
 };
 
+/** Returns whether `event` starts the session that replaces the one ended by an edit. */
+export function isSessionRestart({
+  cause,
+  reason,
+}: Pick<ActivityEvent, 'cause' | 'reason'>): boolean {
+  return reason === 'zone_edited' && (cause === 'enter' || cause === 'wifi_connect');
+}
+
 /** Returns the cause in the user's words. An event with a `reason` never says that they moved. */
 export function getEventTitle(
   event: Pick<ActivityEvent, 'cause' | 'reason' | 'zoneName' | 'toMode'>,
 ): string {
   const zoneName = event.zoneName ?? 'a zone';
   const reasonTitle = event.reason && REASON_TITLES[event.reason](zoneName);
-  const restartTitle = event.reason === 'zone_edited' ? `Applied changes to ${zoneName}` : null;
 
   switch (event.cause) {
     case 'enter':
-      return restartTitle ?? `Arrived at ${zoneName}`;
+      return isSessionRestart(event) ? `Still at ${zoneName}` : `Arrived at ${zoneName}`;
     case 'wifi_connect':
-      return restartTitle ?? `Connected to ${zoneName}`;
+      return isSessionRestart(event)
+        ? `Still connected to ${zoneName}`
+        : `Connected to ${zoneName}`;
     case 'exit':
       return reasonTitle ?? `Left ${zoneName}`;
     case 'wifi_disconnect':
@@ -31,6 +40,8 @@ export function getEventTitle(
     case 'manual':
       return reasonTitle ?? 'You changed the mode';
     case 'contact_override':
-      return event.toMode === 'normal' ? 'Important call rang through' : 'Important call came in';
+      return event.toMode === 'normal'
+        ? 'Important call rang through'
+        : 'Important call couldn’t ring';
   }
 }
