@@ -61,6 +61,31 @@ describe('Dashboard sessions', () => {
   });
 });
 
+describe('Dashboard session badges', () => {
+  it('mark only the zone whose mode is in force as active', async () => {
+    const { app } = await createAppInZone({ zone: { mode: 'normal' } });
+    await saveWifiZone(app, { mode: 'vibrate' });
+    await app.device.connectWifi('Studio-5G');
+
+    await renderApp({ app });
+
+    const [vibrateZoneBadge, normalZoneBadge] = await screen.findAllByText(/^(Active|Waiting)$/);
+    expect(vibrateZoneBadge).toHaveTextContent('Active');
+    expect(normalZoneBadge).toHaveTextContent('Waiting');
+  });
+
+  it('say that a Silent zone is on Vibrate without DND access', async () => {
+    const app = await createTestApp();
+    await saveWifiZone(app, { mode: 'silent' });
+    await app.device.setPermission('dndAccess', false);
+    await app.device.connectWifi('Studio-5G');
+
+    await renderApp({ app });
+
+    expect(await screen.findByText('On Vibrate')).toBeOnTheScreen();
+  });
+});
+
 describe('Dashboard mode control', () => {
   it('sets the pressed mode', async () => {
     const app = await renderApp();
@@ -172,6 +197,17 @@ describe('Dashboard permission banner', () => {
     await renderApp({ app: await createTestApp({ permissions: { [key]: false } }) });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('is absent when a failed switch already asks for the only missing permission', async () => {
+    const { app } = await createAppInZone();
+    await app.device.setPermission('dndAccess', false);
+    await movePhone(app, OUTSIDE_POSITION);
+
+    await renderApp({ app });
+
+    expect(await screen.findByText('Couldn’t switch to Normal')).toBeOnTheScreen();
+    expect(screen.queryByText('1 permission is missing')).not.toBeOnTheScreen();
   });
 
   it('leads to Health', async () => {

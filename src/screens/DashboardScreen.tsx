@@ -55,7 +55,7 @@ export function DashboardScreen(): ReactElement {
       <DashboardHeader status={status} />
       <ModePanel status={status} />
       <WarningBanners warnings={warnings} status={status} />
-      <PermissionBanner permissions={status.permissions} />
+      <PermissionBanner permissions={status.permissions} warnings={warnings} />
       {hasSession && (
         <Entrance>
           <SessionCard status={status} />

@@ -38,6 +38,22 @@ captureState(
   { isFullest: true },
 );
 
+captureState(
+  'dashboard-overlap-long-name',
+  async ({ preview, page }) => {
+    await preview.open();
+    await preview.simulate(async ({ device, services }) => {
+      const zone = { type: 'wifi', enabled: true, ssid: 'Museum' } as const;
+      await services.zones.saveZone({ ...zone, name: 'Women’s Media Museum', mode: 'silent' });
+      await services.zones.saveZone({ ...zone, name: 'Campus', mode: 'vibrate' });
+      await device.connectWifi(zone.ssid);
+    });
+    const nextStep = page.getByText('Vibrate when you leave Women’s Media Museum');
+    expect(await nextStep.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  },
+  { isFullest: true },
+);
+
 captureState('dashboard-long-names', async ({ preview, page }) => {
   await preview.open({ data: 'maximumZones' });
   await preview.simulate(({ device }) => device.connectWifi('Conference-Centre-Guest-WLAN-5G'));

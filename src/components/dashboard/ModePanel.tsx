@@ -15,6 +15,8 @@ import { useRingsSize } from './useRingsSize';
 
 /** The longest zone name with which the explanation fits one line of a 360 dp screen. */
 const MAX_INLINE_NAME_LENGTH = 20;
+/** With overlapping zones, the name follows a longer phrase: "Vibrate when you leave". */
+const MAX_OVERLAPPING_NAME_LENGTH = 11;
 
 /**
  * Everything above the control has a constant height, so a tap never moves it. Enlarged text and
@@ -24,7 +26,9 @@ export function ModePanel({ status }: { status: AutomationStatus }): ReactElemen
   const isFocused = useIsFocused();
   const ringsSize = useRingsSize();
   const isTextEnlarged = useWindowDimensions().fontScale > 1;
-  const hasLongName = status.sessions.some(({ zone }) => zone.name.length > MAX_INLINE_NAME_LENGTH);
+  const maxNameLength =
+    status.sessions.length > 1 ? MAX_OVERLAPPING_NAME_LENGTH : MAX_INLINE_NAME_LENGTH;
+  const hasLongName = status.sessions.some(({ zone }) => zone.name.length > maxNameLength);
   const mustWrap = isTextEnlarged || hasLongName;
 
   return (

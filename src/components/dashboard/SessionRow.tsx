@@ -40,6 +40,10 @@ function SessionBadge({ session, status }: SessionRowProps): ReactElement {
   if (status.isExternalDndEnabled || status.isRingingThrough || status.failedMode) {
     return <Badge label="Waiting" />;
   }
+  if (session.zone.mode === 'silent' && status.isSilentDowngraded) {
+    return <Badge label="On Vibrate" tone="warning" />;
+  }
+  if (session.zone.mode !== status.mode) return <Badge label="Waiting" />;
   return <Badge label="Active" tone="success" hasDot />;
 }
 
