@@ -18,6 +18,12 @@ describe('the message field', () => {
     expect(screen.getByText('4/1000')).toBeOnTheScreen();
   });
 
+  it('does not count surrounding spaces', async () => {
+    await writeFeedback('hi          ');
+
+    expect(screen.getByText('2/1000')).toBeOnTheScreen();
+  });
+
   it('shows no error while a short message is being typed', async () => {
     await writeFeedback('Hi');
 

@@ -26,9 +26,10 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
   });
   const { errors, isSubmitted } = formState;
   const message = useWatch({ control, name: 'message' });
+  const characterCount = countCharacters(message.trim());
   const hasOpenedComposer = composeMutation.data === 'opened';
   // Every message starts out too short, so that error waits for Send.
-  const isErrorVisible = isSubmitted || countCharacters(message) > MAX_FEEDBACK_LENGTH;
+  const isErrorVisible = isSubmitted || characterCount > MAX_FEEDBACK_LENGTH;
 
   const submitForm = handleSubmit((input) =>
     composeMutation.mutate(input, { onSuccess: reportMissingMailApp }),
@@ -74,6 +75,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
             multiline
             label="Message"
             placeholder="What happened, or what would make Sotto better?"
+            characterCount={characterCount}
             counterLimit={MAX_FEEDBACK_LENGTH}
             value={field.value}
             error={isErrorVisible ? errors.message?.message : undefined}
@@ -83,7 +85,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
       />
       <MailNotice hasOpenedComposer={hasOpenedComposer} onClearDraft={clearDraft} />
       <DiscardGuard
-        isEnabled={message.trim() !== ''}
+        isEnabled={characterCount > 0}
         title="Discard your draft?"
         message={
           hasOpenedComposer

@@ -15,6 +15,8 @@ type TextFieldProps = Omit<TextInputProps, 'className' | 'style'> & {
   isLabelHidden?: boolean;
   /** Shows a counter such as "6/40". Unlike `maxLength`, it does not truncate the input. */
   counterLimit?: number;
+  /** The counter's value, where validation does not count every character of `value`. */
+  characterCount?: number;
   /** Shown while there is no `error`. */
   hint?: string;
   error?: string;
@@ -35,6 +37,7 @@ export function TextField({
   value,
   isLabelHidden = false,
   counterLimit,
+  characterCount = countCharacters(value),
   hint,
   error,
   isInvalid = Boolean(error),
@@ -46,7 +49,6 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = countCharacters(value);
   const layoutClass = multiline ? '' : 'flex-row items-center';
 
   return (
