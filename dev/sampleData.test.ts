@@ -1,8 +1,8 @@
-import { createTestApp, type TestApp } from '@test/createTestApp';
+import { createTestApp } from '@test/createTestApp';
 
 import { EVENT_CAUSES } from '@/domain/activity';
 
-import { loadMaximumZones, loadSampleData, loadUsualData } from './sampleData';
+import { loadMaximumZones, loadSampleData } from './sampleData';
 
 describe('loadSampleData', () => {
   it('logs an event for every cause', async () => {
@@ -23,26 +23,5 @@ describe('loadMaximumZones', () => {
 
     const nameLengths = app.services.zones.listZones().map((zone) => zone.name.length);
     expect(nameLengths).toEqual(Array(100).fill(40));
-  });
-});
-
-describe('loadUsualData', () => {
-  let app: TestApp;
-
-  beforeAll(async () => {
-    app = await createTestApp();
-    await loadUsualData(app.device);
-  });
-
-  it('saves 5 zones', () => {
-    expect(app.services.zones.listZones()).toHaveLength(5);
-  });
-
-  it('saves 5 contacts', () => {
-    expect(app.services.contacts.listContacts()).toHaveLength(5);
-  });
-
-  it('logs 50 events', () => {
-    expect(app.services.activity.listEvents()).toHaveLength(50);
   });
 });

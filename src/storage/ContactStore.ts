@@ -1,4 +1,4 @@
-import { count, eq, getTableColumns } from 'drizzle-orm';
+import { count, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { ImportantContact } from '@/domain/contact';
 import { getMatchKey } from '@/domain/phoneNumber';
@@ -8,8 +8,22 @@ import { importantContacts } from './schema';
 
 const { matchKey, ...contactColumns } = getTableColumns(importantContacts);
 
+function prepareQueries(database: Database) {
+  return {
+    selectByMatchKey: database
+      .select(contactColumns)
+      .from(importantContacts)
+      .where(eq(matchKey, sql.placeholder('matchKey')))
+      .prepare(),
+  };
+}
+
 export class ContactStore {
-  constructor(private readonly database: Database) {}
+  private readonly queries: ReturnType<typeof prepareQueries>;
+
+  constructor(private readonly database: Database) {
+    this.queries = prepareQueries(database);
+  }
 
   listContacts(): ImportantContact[] {
     return this.database.select(contactColumns).from(importantContacts).all();
@@ -21,11 +35,7 @@ export class ContactStore {
 
   /** `number` must be normalized. */
   findContactByNumber(number: string): ImportantContact | undefined {
-    return this.database
-      .select(contactColumns)
-      .from(importantContacts)
-      .where(eq(matchKey, getMatchKey(number)))
-      .get();
+    return this.queries.selectByMatchKey.get({ matchKey: getMatchKey(number) });
   }
 
   /** Does nothing if a contact with a matching number exists. */

@@ -3,16 +3,49 @@ import { count, desc, getTableColumns, gte, isNull, lte, sql } from 'drizzle-orm
 import { type ActivityEvent, MAX_EVENT_COUNT, type NewEvent } from '@/domain/activity';
 import type { RingerMode } from '@/domain/ringerMode';
 
-import type { Database } from './database';
+import { createPlaceholders, type Database } from './database';
 import { activityEvents } from './schema';
 
 const { sequence, ...eventColumns } = getTableColumns(activityEvents);
 
+function prepareQueries(database: Database) {
+  const { toMode } = activityEvents;
+  const lastExpiredSequence = sql`(select max(${sequence}) from ${activityEvents}) - ${MAX_EVENT_COUNT}`;
+  return {
+    insertEvent: database
+      .insert(activityEvents)
+      .values({
+        id: sql.placeholder('id'),
+        at: sql.placeholder('at'),
+        zoneId: sql.placeholder('zoneId'),
+        zoneName: sql.placeholder('zoneName'),
+        fromMode: sql.placeholder('fromMode'),
+        toMode: sql.placeholder('toMode'),
+        cause: sql.placeholder('cause'),
+        reason: sql.placeholder('reason'),
+      })
+      .prepare(),
+    deleteExpired: database
+      .delete(activityEvents)
+      .where(lte(sequence, lastExpiredSequence))
+      .prepare(),
+    completePending: database
+      .update(activityEvents)
+      .set(createPlaceholders({ toMode }))
+      .where(isNull(toMode))
+      .prepare(),
+  };
+}
+
 export class EventStore {
+  private readonly queries: ReturnType<typeof prepareQueries>;
+
   constructor(
     private readonly database: Database,
     private readonly createId: () => string,
-  ) {}
+  ) {
+    this.queries = prepareQueries(database);
+  }
 
   /** Returns the newest first. An event whose write has not been read back shows no switch. */
   listEvents(): ActivityEvent[] {
@@ -36,15 +69,12 @@ export class EventStore {
   /** Appends `events` and deletes those beyond the newest `MAX_EVENT_COUNT`. */
   insertEvents(events: readonly NewEvent[]): void {
     if (events.length === 0) return;
-    const rows = events.map((event) => ({ ...event, id: this.createId() }));
-    this.database.insert(activityEvents).values(rows).run();
-
-    const lastExpiredSequence = sql`(select max(${sequence}) from ${activityEvents}) - ${MAX_EVENT_COUNT}`;
-    this.database.delete(activityEvents).where(lte(sequence, lastExpiredSequence)).run();
+    for (const event of events) this.queries.insertEvent.run({ ...event, id: this.createId() });
+    this.queries.deleteExpired.run();
   }
 
   completePendingEvents(toMode: RingerMode): void {
-    this.database.update(activityEvents).set({ toMode }).where(isNull(activityEvents.toMode)).run();
+    this.queries.completePending.run({ toMode });
   }
 
   /** Completes the pending events as having changed no mode. */
