@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView, { Circle } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { FILLS } from '@/constants/tokens';
 import type { MapCircle, ZoneMapProps } from '@/device/ZoneMap';
@@ -11,6 +12,12 @@ jest.mock('react-native-maps', () => ({
   default: 'MapView',
   Circle: 'Circle',
   Marker: 'Marker',
+}));
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
 }));
 
 const CIRCLE: MapCircle = {
@@ -42,7 +49,10 @@ function renderMap(props: Partial<ZoneMapProps> = {}) {
   fireEvent(screen.UNSAFE_getByType(MapView), 'mapReady');
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
 
 describe('GoogleZoneMap', () => {
   it('draws a zone in the colour of its mode', () => {
@@ -87,6 +97,27 @@ describe('GoogleZoneMap', () => {
     screen.rerender(createMapElement({ padding: { top: 0, bottom: 300 } }));
 
     expect(mapHandle.fitToCoordinates).toHaveBeenCalledTimes(2);
+  });
+
+  it('animates a later change of the camera', () => {
+    renderMap();
+
+    screen.rerender(createMapElement({ padding: { top: 0, bottom: 300 } }));
+
+    expect(mapHandle.fitToCoordinates).toHaveBeenLastCalledWith(expect.anything(), {
+      animated: true,
+    });
+  });
+
+  it('does not animate the camera under reduced motion', () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+    renderMap();
+
+    screen.rerender(createMapElement({ padding: { top: 0, bottom: 300 } }));
+
+    expect(mapHandle.fitToCoordinates).toHaveBeenLastCalledWith(expect.anything(), {
+      animated: false,
+    });
   });
 
   it('does not fit the bounds while the padding covers the map', () => {

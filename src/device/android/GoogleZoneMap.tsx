@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { type Camera, Circle, type LatLng, Marker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { UserMarker, ZoneMarker } from '@/components/ui/MapMarkers';
 import { createMapStyle } from '@/constants/mapStyles';
@@ -29,6 +30,7 @@ export function GoogleZoneMap({
   onLoad,
 }: ZoneMapProps): ReactElement {
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
   const hasFittedBoundsRef = useRef(false);
   const [isMapReady, setIsMapReady] = useState(false);
@@ -52,9 +54,10 @@ export function GoogleZoneMap({
       { latitude: south, longitude: west },
       { latitude: north, longitude: east },
     ];
-    mapRef.current?.fitToCoordinates(corners, { animated: hasFittedBoundsRef.current });
+    const isAnimated = hasFittedBoundsRef.current && !isMotionReduced;
+    mapRef.current?.fitToCoordinates(corners, { animated: isAnimated });
     hasFittedBoundsRef.current = true;
-  }, [isMapReady, height, top, bottom, south, west, north, east]);
+  }, [isMapReady, isMotionReduced, height, top, bottom, south, west, north, east]);
 
   return (
     <View
