@@ -12,7 +12,7 @@ import { useLastKnownPositionQuery } from '@/hooks/usePosition';
 import { getOverviewBounds, groupByArea } from '../mapBounds';
 
 export const OVERVIEW_MAP_HEIGHT = 214;
-const AREA_BUTTON_CLEARANCE = 40;
+const AREA_BUTTON_CLEARANCE = 52;
 
 type OverviewMapProps = {
   /** At least one zone. */

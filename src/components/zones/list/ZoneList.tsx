@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -7,6 +7,7 @@ import { INITIAL_ROW_COUNT, RENDERED_VIEWPORT_COUNT } from '@/constants/lists';
 import type { AutomationStatus } from '@/domain/automation/status';
 import { isLocationZone, type Zone } from '@/domain/zone';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useScrollToNewRow } from '@/hooks/useScrollToNewRow';
 
 import { OVERVIEW_MAP_HEIGHT, OverviewMap } from './OverviewMap';
 import { ZoneRow, type ZoneState } from './ZoneRow';
@@ -24,19 +25,11 @@ function getZoneState(zone: Zone, status: AutomationStatus): ZoneState {
 export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
   const contentPadding = useContentPadding();
   const locationZones = useMemo(() => zones.filter(isLocationZone), [zones]);
-  const listRef = useRef<FlatList<Zone>>(null);
-  const previousCountRef = useRef(zones.length);
-
-  /** A new zone is the last row, which may be outside the viewport. */
-  function scrollToNewZone(): void {
-    if (zones.length > previousCountRef.current)
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    previousCountRef.current = zones.length;
-  }
+  const scrollProps = useScrollToNewRow<Zone>(zones.length);
 
   return (
     <FlatList
-      ref={listRef}
+      {...scrollProps}
       data={zones}
       extraData={status}
       keyExtractor={(zone) => zone.id}
@@ -50,7 +43,6 @@ export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
       ListFooterComponent={zones.length > 1 ? <OverlapNote /> : null}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDERED_VIEWPORT_COUNT}
-      onContentSizeChange={scrollToNewZone}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={contentPadding}
     />

@@ -56,9 +56,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, state }: ZoneRowProps): Rea
         }
         leading={<IconTile icon={icon} fill={zone.enabled ? zone.mode : 'neutral'} size="large" />}
         trailing={
-          // The key keeps the thumb from animating when the list recycles this row for another zone.
           <Toggle
-            key={zone.id}
             label={`${zone.name} enabled`}
             value={zone.enabled}
             onChange={(enabled) => setZoneEnabled({ id: zone.id, enabled })}
