@@ -8,25 +8,29 @@ import type { Coordinates, Position } from '@/domain/geometry';
 import { useInitialPositionQuery, useLocateMutation } from './usePosition';
 import type { ZoneFormControl } from './useZoneEditor';
 
-export type LocationProblem = 'permissionMissing' | 'locationOff' | 'noFix';
+export type AccessProblem = 'permissionMissing' | 'locationOff';
+
+export type LocationProblem = AccessProblem | 'noFix';
 
 export type ZoneCenter = {
   center: Coordinates | null;
   /** The search result that `center` was taken from. */
   searchResult: AddressResult | null;
-  /** `center` is the middle of a town or an airport, which the user should refine. */
+  /** `center` is a town, an airport or a tap on the world view, which the user should refine. */
   isApproximate: boolean;
   /** Where the map opens. It may be stale, but it does not change while the user pans. */
   startPosition: Coordinates | null;
   userPosition: Position | null;
   isLocating: boolean;
-  locationProblem: LocationProblem | null;
-  selectPoint: (point: Coordinates) => void;
+  accessProblem: AccessProblem | null;
+  /** A banner covers the map, so it shows only before there is a centre or after a failed request. */
+  bannerProblem: LocationProblem | null;
+  selectMapPoint: (point: Coordinates) => void;
   selectSearchResult: (result: AddressResult) => void;
   selectUserPosition: () => void;
 };
 
-function getAccessProblem(status: AutomationStatus): LocationProblem | null {
+function getAccessProblem(status: AutomationStatus): AccessProblem | null {
   if (!status.permissions.foregroundLocation) return 'permissionMissing';
   return status.isLocationEnabled ? null : 'locationOff';
 }
@@ -36,6 +40,7 @@ export function useZoneCenter(control: ZoneFormControl, status: AutomationStatus
   const { field: lat } = useController({ control, name: 'lat' });
   const { field: lng } = useController({ control, name: 'lng' });
   const [searchResult, setSearchResult] = useState<AddressResult | null>(null);
+  const [isApproximate, setIsApproximate] = useState(false);
   const [locatedPosition, setLocatedPosition] = useState<Position | null>(null);
   const accessProblem = getAccessProblem(status);
   const { data: lastKnownPosition } = useInitialPositionQuery('lastKnown', !accessProblem);
@@ -43,8 +48,10 @@ export function useZoneCenter(control: ZoneFormControl, status: AutomationStatus
   const locateMutation = useLocateMutation();
   const center =
     lat.value === null || lng.value === null ? null : { lat: lat.value, lng: lng.value };
+  const startPosition = lastKnownPosition ?? initialPosition;
+  const isWorldView = center === null && startPosition === null;
 
-  function selectPoint(point: Coordinates): void {
+  function setCenter(point: Coordinates): void {
     // The reset drops the callback of a pending request, so a late position cannot move the centre.
     locateMutation.reset();
     setSearchResult(null);
@@ -52,8 +59,14 @@ export function useZoneCenter(control: ZoneFormControl, status: AutomationStatus
     lng.onChange(point.lng);
   }
 
+  function selectMapPoint(point: Coordinates): void {
+    setCenter(point);
+    setIsApproximate(isWorldView);
+  }
+
   function selectSearchResult(result: AddressResult): void {
-    selectPoint(result);
+    setCenter(result);
+    setIsApproximate(result.kind !== 'coordinates');
     setSearchResult(result);
   }
 
@@ -62,12 +75,13 @@ export function useZoneCenter(control: ZoneFormControl, status: AutomationStatus
       onSuccess: (result) => {
         if (result.status !== 'found') return;
         setLocatedPosition(result.position);
-        selectPoint(result.position);
+        setCenter(result.position);
+        setIsApproximate(false);
       },
     });
   }
 
-  function getLocationProblem(): LocationProblem | null {
+  function getBannerProblem(): LocationProblem | null {
     const locateStatus = locateMutation.data?.status;
     if (locateStatus === 'noFix') return 'noFix';
     return center === null || locateStatus === 'blocked' ? accessProblem : null;
@@ -76,12 +90,13 @@ export function useZoneCenter(control: ZoneFormControl, status: AutomationStatus
   return {
     center,
     searchResult,
-    isApproximate: searchResult !== null && searchResult.kind !== 'coordinates',
-    startPosition: lastKnownPosition ?? initialPosition,
+    isApproximate,
+    startPosition,
     userPosition: locatedPosition ?? initialPosition,
     isLocating: locateMutation.isPending,
-    locationProblem: getLocationProblem(),
-    selectPoint,
+    accessProblem,
+    bannerProblem: getBannerProblem(),
+    selectMapPoint,
     selectSearchResult,
     selectUserPosition,
   };

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { type Control, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { playLightHaptic } from '@/components/ui/haptics';
 import type { AutomationStatus } from '@/domain/automation/status';
 import type { Zone } from '@/domain/zone';
 import { getSaveHint } from '@/domain/zoneForm';
 import { createZoneSchema, type ValidZoneInput, type ZoneInput } from '@/domain/zoneSchema';
 
-import { type EditorExit, useEditorExit } from './useEditorExit';
 import { useDeleteZoneMutation, useSaveZoneMutation } from './useZones';
 
 export type ZoneFormControl = Control<ZoneInput, unknown, ValidZoneInput>;
@@ -22,7 +21,7 @@ export type ZoneEditorData = {
 
 export type ZoneEditor = {
   form: UseFormReturn<ZoneInput, unknown, ValidZoneInput>;
-  exit: EditorExit;
+  hasUnsavedChanges: boolean;
   /** Says why Save is disabled. `null` while the form is valid. */
   saveHint: string | null;
   saveZone: () => void;
@@ -30,11 +29,9 @@ export type ZoneEditor = {
   deleteZone: (() => void) | null;
 };
 
-/** The logic that both editors share. While `onBack` is set, it replaces the back navigation. */
-export function useZoneEditor(
-  { initialValues, otherZones, status }: ZoneEditorData,
-  onBack?: () => void,
-): ZoneEditor {
+/** The form that both editors share. The editor closes after a save or a delete. */
+export function useZoneEditor({ initialValues, otherZones, status }: ZoneEditorData): ZoneEditor {
+  const navigation = useNavigation();
   const hasDndAccess = status.permissions.dndAccess;
   const schema = useMemo(
     () => createZoneSchema({ otherZones, hasDndAccess }),
@@ -47,19 +44,27 @@ export function useZoneEditor(
     mode: 'all',
   });
   const values = useWatch({ control: form.control });
-  const exit = useEditorExit(form.formState.isDirty, onBack);
+  const [isClosing, setIsClosing] = useState(false);
   const saveMutation = useSaveZoneMutation();
   const deleteMutation = useDeleteZoneMutation();
   // A ref, because the second press of a double tap can arrive before the next render.
   const isSavingRef = useRef(false);
   const zoneId = initialValues.id;
 
+  // Navigation waits for the render that disables the discard guard.
+  useEffect(() => {
+    if (isClosing) navigation.goBack();
+  }, [isClosing, navigation]);
+
+  function closeEditor(): void {
+    setIsClosing(true);
+  }
+
   function saveValidZone(input: ValidZoneInput): void {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
-    playLightHaptic();
     saveMutation.mutate(
-      { input, onStored: exit.closeEditor },
+      { input, onStored: closeEditor },
       {
         onError: () => {
           isSavingRef.current = false;
@@ -70,11 +75,9 @@ export function useZoneEditor(
 
   return {
     form,
-    exit,
+    hasUnsavedChanges: form.formState.isDirty && !isClosing,
     saveHint: getSaveHint(schema, values),
     saveZone: () => void form.handleSubmit(saveValidZone)(),
-    deleteZone: zoneId
-      ? () => deleteMutation.mutate(zoneId, { onSuccess: exit.closeEditor })
-      : null,
+    deleteZone: zoneId ? () => deleteMutation.mutate(zoneId, { onSuccess: closeEditor }) : null,
   };
 }

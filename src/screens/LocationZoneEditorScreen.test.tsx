@@ -16,6 +16,14 @@ async function openEditor(options?: TestAppOptions): Promise<TestApp> {
   return app;
 }
 
+async function openEditorWithLocationOff(): Promise<TestApp> {
+  const app = await createTestApp();
+  await app.device.setLocationEnabled(false);
+  await renderApp({ app });
+  await openNewZone('Location');
+  return app;
+}
+
 describe('the centre', () => {
   it('is placed by a tap on the map', async () => {
     await openEditor();
@@ -48,6 +56,44 @@ describe('the centre', () => {
   });
 });
 
+describe('a tap on the world view', () => {
+  it('asks for the exact spot', async () => {
+    await openEditor(WITHOUT_LOCATION);
+
+    await pressMap(OFFICE_CENTER);
+
+    expect(screen.getByText('Now tap the exact spot')).toBeOnTheScreen();
+  });
+
+  it('is refined by the next tap', async () => {
+    await openEditor(WITHOUT_LOCATION);
+    await pressMap(OFFICE_CENTER);
+
+    await pressMap(getPointAt(500));
+
+    expect(screen.queryByText('Now tap the exact spot')).toBeNull();
+  });
+
+  it('leaves a way to allow location', async () => {
+    const { device } = await openEditor(WITHOUT_LOCATION);
+    device.permissions.respondToScreen = () => device.setPermission('foregroundLocation', true);
+    await pressMap(getPointAt(500));
+
+    await pressControl('button', 'Allow location');
+
+    expect(getMap().props.circles).toMatchObject([getPointAt(0)]);
+  });
+
+  it('leaves a way to turn location on', async () => {
+    const { device } = await openEditorWithLocationOff();
+    await pressMap(OFFICE_CENTER);
+
+    await pressControl('button', 'Turn on location');
+
+    expect(device.permissions.openedScreens).toEqual(['location']);
+  });
+});
+
 describe('the phone’s position', () => {
   it('is replaced by the world view when location is denied', async () => {
     await openEditor(WITHOUT_LOCATION);
@@ -65,10 +111,7 @@ describe('the phone’s position', () => {
   });
 
   it('leads to the system setting when location is off', async () => {
-    const app = await createTestApp();
-    await app.device.setLocationEnabled(false);
-    await renderApp({ app });
-    await openNewZone('Location');
+    const app = await openEditorWithLocationOff();
 
     await pressControl('button', 'Turn on');
 

@@ -4,23 +4,21 @@ import { useWatch } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { KeyboardAvoidingArea } from '@/components/ui/KeyboardAvoidingArea';
 import { CommonFields } from '@/components/zones/editor/CommonFields';
-import { DiscardDialog } from '@/components/zones/editor/DiscardDialog';
 import { SaveFooter } from '@/components/zones/editor/SaveFooter';
+import { ZoneDiscardGuard } from '@/components/zones/editor/ZoneDiscardGuard';
 import { ZoneEditorLoader } from '@/components/zones/editor/ZoneEditorLoader';
+import { DetailsButton } from '@/components/zones/location/DetailsButton';
 import { EditorHeader } from '@/components/zones/location/EditorHeader';
 import { EditorMap } from '@/components/zones/location/EditorMap';
 import { EditorSheet } from '@/components/zones/location/EditorSheet';
 import { PlaceSearch } from '@/components/zones/location/PlaceSearch';
-import { PresenceBadge } from '@/components/zones/location/PresenceBadge';
 import { RadiusField } from '@/components/zones/location/RadiusField';
 import { SEARCH_BAR_HEIGHT, SearchBar, SearchButton } from '@/components/zones/location/SearchBar';
 import type { AddressResult } from '@/device/AddressSearch';
 import { getDisplayedRadiusM } from '@/domain/zoneForm';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useZoneCenter } from '@/hooks/useZoneCenter';
 import { useZoneEditor, type ZoneEditorData } from '@/hooks/useZoneEditor';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -41,7 +39,6 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const hasLargeText = useHasLargeText();
   const [isSheetExpanded, setIsSheetExpanded] = useState(windowHeight >= TALL_WINDOW_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(windowHeight / 2);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -49,10 +46,10 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
   const expandSheet = () => setIsSheetExpanded(true);
   const closeSearch = () => setIsSearchOpen(false);
 
-  const editor = useZoneEditor(editorData, isSearchOpen ? closeSearch : undefined);
+  const editor = useZoneEditor(editorData);
   const { control } = editor.form;
   const zoneCenter = useZoneCenter(control, status);
-  const { center, searchResult, userPosition } = zoneCenter;
+  const { center, searchResult } = zoneCenter;
   const [radius, mode, isEnabled] = useWatch({ control, name: ['radiusM', 'mode', 'enabled'] });
   const radiusM = getDisplayedRadiusM(String(radius));
   const circle = center && { id: 'editedZone', ...center, radiusM, mode, isEnabled };
@@ -61,15 +58,6 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
     zoneCenter.selectSearchResult(result);
     closeSearch();
   }
-
-  const badge = circle && userPosition && (
-    <PresenceBadge circle={circle} userPosition={userPosition} />
-  );
-  const expandButton = hasLargeText ? (
-    <IconButton icon="chevron-up" label="Details" onPress={expandSheet} />
-  ) : (
-    <Button isCompact variant="tonal" icon="chevron-up" label="Details" onPress={expandSheet} />
-  );
 
   return (
     <KeyboardAvoidingArea>
@@ -98,7 +86,8 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
               <>
                 <EditorHeader
                   zoneName={initialValues.name}
-                  badge={badge}
+                  zoneCenter={zoneCenter}
+                  circle={circle}
                   onDelete={editor.deleteZone}
                 />
                 <RadiusField control={control} />
@@ -106,15 +95,19 @@ function LocationZoneEditor(editorData: ZoneEditorData): ReactElement {
             }
             details={<CommonFields control={control} hasDndAccess={status.permissions.dndAccess} />}
             footer={
-              <SaveFooter editor={editor} secondaryButton={!isSheetExpanded && expandButton} />
+              <SaveFooter
+                editor={editor}
+                secondaryButton={!isSheetExpanded && <DetailsButton onPress={expandSheet} />}
+              />
             }
             isExpanded={isSheetExpanded}
             onExpandedChange={setIsSheetExpanded}
             onHeightChange={setSheetHeight}
           />
+          <ZoneDiscardGuard editor={editor} />
+          <DoubleTapGuard />
         </>
       )}
-      <DiscardDialog exit={editor.exit} />
     </KeyboardAvoidingArea>
   );
 }

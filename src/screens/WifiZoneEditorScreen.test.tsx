@@ -1,6 +1,7 @@
 import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
+import { saveWifiZone } from '@test/fixtures';
 import { pressControl, renderApp } from '@test/renderApp';
-import { fillField, getSaveButton, openNewZone } from '@test/zoneScreens';
+import { fillField, getSaveButton, openNewZone, openZone } from '@test/zoneScreens';
 import { screen } from '@testing-library/react-native';
 
 async function openConnectedEditor(options?: TestAppOptions): Promise<TestApp> {
@@ -64,15 +65,60 @@ describe('a typed network name', () => {
     expect(app.services.zones.listZones()).toMatchObject([{ ssid: ' Café GUEST ' }]);
   });
 
-  it('blocks Save at 33 characters without being truncated', async () => {
-    const ssid = 'x'.repeat(33);
+  it('prompts a suggestion when it nearly matches the connected network', async () => {
+    await openConnectedEditor();
+
+    await fillField('Network name', 'studio-5g ');
+
+    expect(screen.getByText('Did you mean Studio-5G?')).toBeOnTheScreen();
+  });
+
+  it('is replaced by the suggestion on "Use it"', async () => {
+    await openConnectedEditor();
+    await fillField('Network name', 'studio-5g ');
+
+    await pressControl('button', 'Use it');
+
+    expect(screen.getByLabelText('Network name')).toHaveDisplayValue('Studio-5G');
+  });
+
+  it('prompts a warning when another zone uses it', async () => {
+    const app = await createTestApp();
+    await saveWifiZone(app);
+    await renderApp({ app });
+    await openNewZone('Wi-Fi');
+
+    await fillField('Network name', 'Studio-5G');
+
+    expect(screen.getByText('Your zone “Studio” already uses this network.')).toBeOnTheScreen();
+  });
+
+  it('prompts no warning when only the edited zone uses it', async () => {
+    const app = await createTestApp();
+    await saveWifiZone(app);
+    await renderApp({ app });
+
+    await openZone('Studio');
+
+    expect(screen.queryByText(/already uses this network/)).toBeNull();
+  });
+
+  it('blocks Save at 33 characters', async () => {
     await openConnectedEditor();
     await fillField('Zone name', 'Café');
 
-    await fillField('Network name', ssid);
+    await fillField('Network name', 'x'.repeat(33));
 
     expect(getSaveButton()).toBeDisabled();
     expect(screen.getByRole('alert')).toHaveTextContent(/32 characters or fewer/);
+  });
+
+  it('is not truncated at 33 characters', async () => {
+    const ssid = 'x'.repeat(33);
+    await openConnectedEditor();
+
+    await fillField('Network name', ssid);
+
     expect(screen.getByLabelText('Network name')).toHaveDisplayValue(ssid);
   });
 

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { TextField } from '@/components/ui/TextField';
 import { CommonFields } from '@/components/zones/editor/CommonFields';
 import { DeleteZoneButton } from '@/components/zones/editor/DeleteZoneButton';
-import { DiscardDialog } from '@/components/zones/editor/DiscardDialog';
 import { SaveFooter } from '@/components/zones/editor/SaveFooter';
+import { ZoneDiscardGuard } from '@/components/zones/editor/ZoneDiscardGuard';
 import { ZoneEditorLoader } from '@/components/zones/editor/ZoneEditorLoader';
 import { CurrentNetwork } from '@/components/zones/wifi/CurrentNetwork';
-import { MAX_SSID_LENGTH } from '@/domain/zone';
+import { SsidField } from '@/components/zones/wifi/SsidField';
 import { useZoneEditor, type ZoneEditorData } from '@/hooks/useZoneEditor';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -20,7 +19,7 @@ export function WifiZoneEditorScreen({ route }: RootScreenProps<'WifiZoneEditor'
 }
 
 function WifiZoneEditor(editorData: ZoneEditorData): ReactElement {
-  const { initialValues, status } = editorData;
+  const { initialValues, otherZones, status } = editorData;
   const navigation = useNavigation();
   const editor = useZoneEditor(editorData);
   const { control, getValues, setValue } = editor.form;
@@ -50,27 +49,9 @@ function WifiZoneEditor(editorData: ZoneEditorData): ReactElement {
         selectedSsid={selectedSsid}
         onSelect={selectNetwork}
       />
-      <Controller
-        control={control}
-        name="ssid"
-        render={({ field, fieldState }) => (
-          <TextField
-            label="Network name"
-            placeholder="As shown in Wi-Fi settings"
-            hint="Capital letters and spaces matter."
-            value={field.value}
-            counterLimit={MAX_SSID_LENGTH}
-            error={fieldState.error?.message}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            onChangeText={field.onChange}
-            onBlur={field.onBlur}
-          />
-        )}
-      />
+      <SsidField control={control} wifi={status.wifi} otherZones={otherZones} />
       <CommonFields control={control} hasDndAccess={status.permissions.dndAccess} />
-      <DiscardDialog exit={editor.exit} />
+      <ZoneDiscardGuard editor={editor} />
     </Screen>
   );
 }

@@ -32,3 +32,8 @@ export async function openUnreadableZone(preview: Preview, zoneName: string): Pr
   });
   await zoneRow.click();
 }
+
+export async function searchPlaces(page: Page, query: string): Promise<void> {
+  await page.getByRole('button', { name: 'Town or coordinates' }).click();
+  await page.getByRole('textbox', { name: 'Town or coordinates' }).fill(query);
+}

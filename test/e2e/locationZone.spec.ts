@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../browser/test';
-import { openNewZone } from '../browser/zoneSteps';
+import { openNewZone, searchPlaces } from '../browser/zoneSteps';
 import { expectDashboardMode, openTab, saveZone, selectMode } from './steps';
 
 test.describe('a Silent zone drawn on the map while the phone is on Vibrate', () => {
@@ -46,4 +46,18 @@ test.describe('a Silent zone drawn on the map while the phone is on Vibrate', ()
 
     await expect(page.getByText('Silent at Cinema. Back to Vibrate when you leave.')).toBeVisible();
   });
+});
+
+test('a double tap on a search result keeps the centre on that result', async ({
+  preview,
+  page,
+}) => {
+  await preview.open();
+  await openNewZone(page, 'Location');
+  await searchPlaces(page, 'San');
+
+  await page.getByRole('button', { name: 'San Diego' }).dblclick({ delay: 60 });
+
+  await expect(page.getByRole('button', { name: 'Search: San Diego' })).toBeVisible();
+  await expect(page.getByText('Now tap the exact spot')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { captureState } from '../browser/captureState';
 import { SMALL_PHONE_VIEWPORT } from '../browser/viewports';
-import { openNewZone, openUnreadableZone, openZone } from '../browser/zoneSteps';
+import { openNewZone, openUnreadableZone, openZone, searchPlaces } from '../browser/zoneSteps';
 
 /** The sheet starts collapsed only on a short screen. */
 async function expandSheet(page: Page): Promise<void> {
@@ -10,11 +10,6 @@ async function expandSheet(page: Page): Promise<void> {
   const detailsButton = page.getByRole('button', { name: 'Details' });
   if (await detailsButton.isVisible()) await detailsButton.click();
   await expect(page.getByRole('textbox', { name: 'Zone name' })).toBeInViewport({ ratio: 1 });
-}
-
-async function searchPlaces(page: Page, query: string): Promise<void> {
-  await page.getByRole('button', { name: 'Town or coordinates' }).click();
-  await page.getByRole('textbox', { name: 'Town or coordinates' }).fill(query);
 }
 
 captureState('location-editor-new', async ({ preview, page }) => {
@@ -43,6 +38,32 @@ captureState('location-editor-location-denied', async ({ preview, page }) => {
   await preview.open({ hasPermissions: false });
   await openNewZone(page, 'Location');
   await expect(page.getByText('Precise location isn’t allowed')).toBeVisible();
+});
+
+captureState(
+  'location-editor-world-view-tapped',
+  async ({ preview, page }) => {
+    await preview.open({ hasPermissions: false });
+    await openNewZone(page, 'Location');
+    await page.getByTestId('zone-map').click({ position: { x: 120, y: 215 } });
+    await expect(page.getByText('Now tap the exact spot')).toBeVisible();
+  },
+  { isFullest: true },
+);
+
+captureState('location-editor-location-denied-small', async ({ preview, page }) => {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await preview.open({ hasPermissions: false });
+  await openNewZone(page, 'Location');
+  await expandSheet(page);
+});
+
+captureState('location-editor-location-off-small', async ({ preview, page }) => {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await preview.open({ data: 'sample' });
+  await preview.simulate(({ device }) => device.setLocationEnabled(false));
+  await openZone(page, 'Office');
+  await expect(page.getByRole('button', { name: 'Turn on location' })).toBeInViewport();
 });
 
 captureState('location-editor-search-results', async ({ preview, page }) => {

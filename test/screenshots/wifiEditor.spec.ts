@@ -11,6 +11,20 @@ captureState('wifi-editor-connected', async ({ preview, page }) => {
   await expect(page.getByRole('button', { name: 'Save zone' })).toBeEnabled();
 });
 
+captureState('wifi-editor-suggestion', async ({ preview, page }) => {
+  await preview.open();
+  await openNewZone(page, 'Wi-Fi');
+  await page.getByRole('textbox', { name: 'Network name' }).fill('studio-5g ');
+  await expect(page.getByText('Did you mean Studio-5G?')).toBeVisible();
+});
+
+captureState('wifi-editor-duplicate-network', async ({ preview, page }) => {
+  await preview.open({ data: 'sample' });
+  await openNewZone(page, 'Wi-Fi');
+  await page.getByRole('textbox', { name: 'Network name' }).fill('Birch-House');
+  await expect(page.getByText('already uses this network')).toBeVisible();
+});
+
 captureState('wifi-editor-not-on-wifi', async ({ preview, page }) => {
   await preview.open();
   await preview.simulate(({ device }) => device.disconnectWifi());

@@ -24,7 +24,15 @@ describe('getCircleBounds', () => {
 });
 
 describe('groupByArea', () => {
-  it('separates a distant circle and puts the nearest area first', () => {
+  it('separates a distant circle', () => {
+    const circles = [0, 800, 300_000].map(createCircleAt);
+
+    const areas = groupByArea(circles, null);
+
+    expect(areas.map((area) => area.length)).toEqual([2, 1]);
+  });
+
+  it('puts the area nearest to origin first', () => {
     const circles = [300_000, 800, 0].map(createCircleAt);
 
     const areas = groupByArea(circles, OFFICE_CENTER);

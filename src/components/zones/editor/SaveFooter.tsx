@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { playLightHaptic } from '@/components/ui/haptics';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/tokens';
 import { MODE_LABELS } from '@/domain/ringerMode';
@@ -21,6 +22,11 @@ export function SaveFooter({ editor, secondaryButton }: SaveFooterProps): ReactE
   const { form, saveHint, saveZone } = editor;
   const effect = useWatch({ control: form.control, compute: describeEffect });
 
+  function handleSavePress(): void {
+    playLightHaptic();
+    saveZone();
+  }
+
   return (
     <View className="gap-2">
       <Text
@@ -38,7 +44,7 @@ export function SaveFooter({ editor, secondaryButton }: SaveFooterProps): ReactE
         <Button
           label="Save zone"
           isDisabled={saveHint !== null}
-          onPress={saveZone}
+          onPress={handleSavePress}
           className="flex-1"
         />
       </View>

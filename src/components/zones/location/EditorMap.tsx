@@ -8,13 +8,14 @@ import { useMapAvailability } from '@/hooks/useMapAvailability';
 import type { ZoneCenter } from '@/hooks/useZoneCenter';
 
 import { getCircleBounds } from '../mapBounds';
-import { MapControls, OfflineNotice } from './MapOverlay';
+import { MapControls } from './MapControls';
+import { OfflineNotice } from './OfflineNotice';
 
 const MARGIN_PER_RADIUS = 0.4;
 /** Before a centre is chosen, the map shows the streets around the phone. */
 const NEIGHBORHOOD_RADIUS_M = 400;
-/** A town or an airport is shown with its surroundings, where the user taps the exact spot. */
-const TOWN_MARGIN_M = 900;
+/** An approximate centre is shown with its surroundings, where the user taps the exact spot. */
+const APPROXIMATE_CENTER_MARGIN_M = 900;
 
 type EditorMapProps = {
   zoneCenter: ZoneCenter;
@@ -29,7 +30,9 @@ function getCameraBounds(
   { isApproximate, startPosition }: ZoneCenter,
 ): MapBounds | null {
   if (circle) {
-    const marginM = isApproximate ? TOWN_MARGIN_M : circle.radiusM * MARGIN_PER_RADIUS;
+    const marginM = isApproximate
+      ? APPROXIMATE_CENTER_MARGIN_M
+      : circle.radiusM * MARGIN_PER_RADIUS;
     return getCircleBounds([circle], marginM);
   }
   if (!startPosition) return null;
@@ -46,12 +49,11 @@ export function EditorMap({
   const { height } = useWindowDimensions();
   const { MapComponent, isMapAvailable, onMapLoad } = useMapAvailability();
   const visibleHeight = height - padding.top - padding.bottom;
-  const Overlay = isMapAvailable ? MapControls : OfflineNotice;
 
   function handleMapPress(point: Coordinates): void {
     // A tap outside a field is meant to close the keyboard, not to move the zone.
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else zoneCenter.selectPoint(point);
+    else zoneCenter.selectMapPoint(point);
   }
 
   return (
@@ -71,7 +73,11 @@ export function EditorMap({
       {!isMapAvailable && <ScreenBackground />}
       {!isCovered && (
         <View style={[styles.overlay, padding]}>
-          <Overlay zoneCenter={zoneCenter} height={visibleHeight} />
+          {isMapAvailable ? (
+            <MapControls zoneCenter={zoneCenter} height={visibleHeight} />
+          ) : (
+            <OfflineNotice zoneCenter={zoneCenter} height={visibleHeight} />
+          )}
         </View>
       )}
     </View>

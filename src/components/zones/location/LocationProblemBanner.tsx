@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOpenLocationSettingsMutation } from '@/hooks/usePosition';
 import type { LocationProblem } from '@/hooks/useZoneCenter';
 
 type LocationProblemBannerProps = {
   problem: LocationProblem;
   isMapAvailable: boolean;
+  isCompact?: boolean;
   onLocate: () => void;
 };
 
 export function LocationProblemBanner({
   problem,
   isMapAvailable,
+  isCompact,
   onLocate,
 }: LocationProblemBannerProps): ReactElement {
   const { mutate: openLocationSettings } = useOpenLocationSettingsMutation();
-  const hasLargeText = useHasLargeText();
   const alternative = isMapAvailable ? 'search or tap the map' : 'search for a place';
   const banners = {
     permissionMissing: {
@@ -36,9 +36,6 @@ export function LocationProblemBanner({
       message: `Try near a window, or ${alternative}.`,
     },
   };
-
-  // With large text, the full banner would cover the map and end behind the sheet.
-  const isCompact = hasLargeText && isMapAvailable;
 
   // The banner is translucent, so it needs an opaque base above the map.
   return (

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
@@ -30,6 +31,9 @@ export function PlaceSearch({
   const { colors } = useTheme();
   const { paddingBottom } = useContentPadding();
   const trimmedQuery = query.trim();
+
+  // Hardware back closes the search instead of the editor.
+  usePreventRemove(true, onClose);
 
   return (
     <View className="flex-1" style={{ paddingBottom }}>
