@@ -49,6 +49,11 @@ export function useCamera(
     const corners = { southWest: { lat: south, lng: west }, northEast: { lat: north, lng: east } };
     const element = select(elementRef.current);
     const isAnimated = hasFittedRef.current && !isMotionReduced;
+    // The default extent is the element's size, which is 0 on a covered screen and animates to NaN.
+    zoomBehavior.extent([
+      [0, 0],
+      [size.width, size.height],
+    ]);
     zoomBehavior.transform(
       isAnimated ? element.transition().duration(FIT_DURATION_MS) : element,
       fitCamera(corners, size, { top, bottom }),
