@@ -3,12 +3,27 @@ import { expect, type Page } from '@playwright/test';
 import { test } from '../browser/test';
 import { openTab, pressButton } from './steps';
 
-/** Playwright waits `delay` after each press and each release, so the taps are 120 ms apart. */
+const TAP_INTERVAL_MS = 120;
+/** `clock.pauseAt` rejects a time that the page has already passed. */
+const PAUSE_OFFSET_MS = 10_000;
+
+/** Taps the same position twice. The clock is paused, so a slow machine keeps the interval. */
 async function doubleTapButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).dblclick({ delay: 60 });
+  const button = page.getByRole('button', { name, exact: true });
+  await button.hover();
+  await page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+  await button.click();
+  await page.clock.runFor(TAP_INTERVAL_MS);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
 }
 
+test.beforeEach(({ page }) => page.clock.install());
+
 test('a double tap on "Next" advances one panel', async ({ page }) => {
+  // An animated scroll to the third panel would pass the second one.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/');
 
   await doubleTapButton(page, 'Next');
@@ -35,7 +50,9 @@ test('a double tap on "Add zone" leaves its sheet open', async ({ preview, page 
   await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
 });
 
-test('a double tap on "Add" in Contacts leaves its sheet open', async ({ preview, page }) => {
+test('a double tap on "Add" in Contacts chooses no row of its sheet', async ({ preview, page }) => {
+  // Without the animation, a row is under the second tap.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await preview.open();
   await pressButton(page, /^Contacts/);
 
