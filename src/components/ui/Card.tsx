@@ -13,7 +13,7 @@ const VARIANT_CLASSES = {
 };
 
 type CardProps = Omit<ViewProps, 'style'> & {
-  /** `floating` is opaque, for use above a map or a swipe action. */
+  /** `floating` is opaque, for use above a map. */
   variant?: keyof typeof VARIANT_CLASSES;
   /** Makes the whole card a button, which must not contain another control. */
   onPress?: () => void;

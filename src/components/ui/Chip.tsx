@@ -17,7 +17,7 @@ const VARIANTS: Record<ChipVariant, { surfaceClass: string; tone: TextTone }> = 
 
 type ChipProps = { label: string; icon?: IconName; iconTone?: TextTone; variant?: ChipVariant };
 
-/** A pill that only displays a value, such as the current Wi-Fi network. */
+/** A pill that only displays text, such as a hint above a map. */
 export function Chip({ label, icon, iconTone, variant = 'glass' }: ChipProps): ReactElement {
   const { surfaceClass, tone } = VARIANTS[variant];
 

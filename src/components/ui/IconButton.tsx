@@ -18,7 +18,6 @@ type IconButtonProps = {
   tone?: TextTone;
   /** `floating` is opaque, for use above a map. */
   variant?: keyof typeof VARIANT_CLASSES;
-  isDisabled?: boolean;
 };
 
 export function IconButton({
@@ -27,16 +26,14 @@ export function IconButton({
   onPress,
   tone = 'accent',
   variant = 'glass',
-  isDisabled = false,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
       onPress={() => onPress()}
       className={`h-touch w-touch items-center justify-center rounded-button ${VARIANT_CLASSES[variant]}`}
     >
-      <Icon name={icon} tone={isDisabled ? 'muted' : tone} />
+      <Icon name={icon} tone={tone} />
     </Touchable>
   );
 }

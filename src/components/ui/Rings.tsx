@@ -12,14 +12,14 @@ import { Icon, type IconName } from './Icon';
 type RingsProps = {
   icon: IconName;
   /** The diameter of the outer ring in dp. */
-  size?: number;
+  size: number;
   fill?: Fill;
   isPulsing?: boolean;
 };
 
 export function Rings({
   icon,
-  size = 184,
+  size,
   fill = 'primary',
   isPulsing = false,
 }: RingsProps): ReactElement {
