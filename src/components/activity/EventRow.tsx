@@ -53,6 +53,7 @@ export function EventRow({
   const isRestart = isSessionRestart(event);
   const hasModeChanged = fromMode !== toMode && !isRestart;
   const unchangedPrefix = isRestart ? 'After your edit: ' : 'Stayed on ';
+  const icon = reason && !isRestart ? ICONS[reason] : ICONS[cause];
   const zonePrefix = CAUSES_WITH_ZONE_PREFIX.includes(cause) ? zoneName : null;
   const spokenChange = hasModeChanged
     ? `${MODE_LABELS[fromMode]} to ${MODE_LABELS[toMode]}`
@@ -84,9 +85,7 @@ export function EventRow({
             </Text>
           </>
         }
-        leading={
-          <IconTile icon={ICONS[reason ?? cause]} tone={hasModeChanged ? toMode : 'muted'} />
-        }
+        leading={<IconTile icon={icon} tone={hasModeChanged ? toMode : 'muted'} />}
         // A large title needs the width of the time column, so the time follows it instead.
         badge={hasLargeText && timeText}
         trailing={!hasLargeText && timeText}

@@ -23,10 +23,25 @@ export function DashboardSkeleton(): ReactElement {
             <View className="h-4 w-52 rounded-full bg-muted-soft" />
           </View>
         </View>
-        {Object.entries(CARD_HEIGHTS).map(([name, height]) => (
-          <Skeleton key={name} height={height} />
-        ))}
+        <Skeleton height={CARD_HEIGHTS.modeControl} />
+        <Skeleton height={CARD_HEIGHTS.session} rowCount={1} />
+        <TileRowSkeleton height={CARD_HEIGHTS.countTiles} tileCount={2} />
+        <TileRowSkeleton height={CARD_HEIGHTS.linkTiles} tileCount={3} />
       </View>
+    </View>
+  );
+}
+
+type TileRowSkeletonProps = { height: number; tileCount: number };
+
+function TileRowSkeleton({ height, tileCount }: TileRowSkeletonProps): ReactElement {
+  return (
+    <View className="flex-row gap-stack">
+      {Array.from({ length: tileCount }, (_, index) => (
+        <View key={index} className="flex-1">
+          <Skeleton height={height} />
+        </View>
+      ))}
     </View>
   );
 }

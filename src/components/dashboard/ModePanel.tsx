@@ -52,7 +52,7 @@ export function ModePanel({ status }: { status: AutomationStatus }): ReactElemen
       </View>
       <ModeSwitcher mode={status.mode} hasDndAccess={status.permissions.dndAccess} />
       {mustWrap && (
-        <View className="px-8 py-1">
+        <View className="p-1">
           <ModeExplanationText status={status} />
         </View>
       )}

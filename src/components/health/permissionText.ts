@@ -17,14 +17,14 @@ export const PERMISSION_TEXTS: Record<PermissionKey, PermissionText> = {
     icon: 'location',
     title: 'Location',
     purpose: 'Finds you and your Wi-Fi',
-    instruction: 'No zone works until you allow precise location.',
+    instruction: 'Choose “Precise” and “While using the app”.',
     consequence: 'Zones can’t work until you allow precise location.',
   },
   backgroundLocation: {
     icon: 'navigate',
     title: 'Background location',
     purpose: 'Works with Sotto closed',
-    instruction: 'Zones stay paused until you choose “Allow all the time”.',
+    instruction: 'Choose “Allow all the time” so zones work.',
     consequence: 'Zones are paused until you allow background location.',
   },
   dndAccess: {

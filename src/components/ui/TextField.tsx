@@ -49,7 +49,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const layoutClass = multiline ? '' : 'flex-row items-center';
+  const layoutClass = multiline ? 'gap-1.5 py-3' : 'flex-row items-center';
 
   return (
     <View className="gap-2">
@@ -94,7 +94,7 @@ export function TextField({
           <Text
             variant="secondary"
             tone={characterCount > counterLimit ? 'danger' : 'muted'}
-            className={`pr-4 ${multiline ? 'self-end pb-3' : ''}`}
+            className={`pr-4 ${multiline ? 'self-end' : ''}`}
           >
             {`${characterCount}/${counterLimit}`}
           </Text>
@@ -115,12 +115,17 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.semibold,
     fontSize: TYPE_SCALE.lead.fontSize,
     paddingHorizontal: 16,
-    paddingVertical: 14,
     // The container's border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  singleLine: { flex: 1, minWidth: 0, minHeight: SIZES.touch },
+  singleLine: { flex: 1, minWidth: 0, minHeight: SIZES.touch, paddingVertical: 14 },
   beforeUnit: { paddingRight: 4, textAlign: 'right' },
-  multiline: { height: 180, lineHeight: TYPE_SCALE.lead.lineHeight, textAlignVertical: 'top' },
+  // The container has the vertical padding, so that scrolled text stays clear of its border.
+  multiline: {
+    height: 162,
+    paddingVertical: 0,
+    lineHeight: TYPE_SCALE.lead.lineHeight,
+    textAlignVertical: 'top',
+  },
 });
