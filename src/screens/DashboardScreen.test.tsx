@@ -1,4 +1,4 @@
-import { createTestApp } from '@test/createTestApp';
+import { createTestApp, type TestApp } from '@test/createTestApp';
 import {
   createAppInZone,
   DAYCARE_CONTACT,
@@ -117,7 +117,7 @@ describe('Dashboard mode control', () => {
 });
 
 describe('Dashboard Silent without DND access', () => {
-  async function pressLockedSilent() {
+  async function pressLockedSilent(): Promise<TestApp> {
     const app = await renderApp({
       app: await createTestApp({ permissions: { dndAccess: false } }),
     });

@@ -32,6 +32,16 @@ captureState('activity-all-causes', async ({ preview, page }) => {
   await expect(page.getByText('Left Library')).toBeInViewport();
 });
 
+captureState('activity-zone-edited', async ({ preview, page }) => {
+  await preview.open({ data: 'sample' });
+  await preview.simulate(async ({ services }) => {
+    const { effectiveZone } = await services.automation.getStatus();
+    if (effectiveZone) await services.zones.saveZone({ ...effectiveZone, mode: 'vibrate' });
+  });
+  await openActivity(page);
+  await expect(page.getByText('Still at Office')).toBeVisible();
+});
+
 captureState('activity-filtered', async ({ preview, page }) => {
   await preview.open({ data: 'sample' });
   await openActivity(page);

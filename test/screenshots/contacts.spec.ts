@@ -4,10 +4,7 @@ import type { ContactPickResult } from '@/device/ContactPicker';
 
 import { captureState } from '../browser/captureState';
 import type { Preview } from '../browser/Preview';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../e2e/steps';
 
 async function openSampleContacts(preview: Preview): Promise<void> {
   await preview.open({ data: 'sample' });
@@ -57,6 +54,17 @@ captureState('contacts-undo-toast', async ({ preview, page }) => {
   await swipeContact(page, 'Family doctor');
   await pressButton(page, 'Delete');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
+
+captureState('contacts-restored', async ({ preview, page }) => {
+  await openSampleContacts(preview);
+  for (const name of ['Mom', 'Family doctor']) {
+    await swipeContact(page, name);
+    await pressButton(page, 'Delete');
+  }
+  await expect(page.getByText('2 contacts deleted')).toBeVisible();
+  await pressButton(page, 'Undo');
+  await expect(page.getByRole('heading', { name: '3 contacts' })).toBeVisible();
 });
 
 captureState('contacts-contact-sheet', async ({ preview, page }) => {
@@ -109,6 +117,12 @@ captureState('contacts-ring-through-inactive', async ({ preview, page }) => {
   await preview.open({ data: 'sample', hasPermissions: false });
   await pressButton(page, /^Contacts/);
   await expect(page.getByText('Ring-through is inactive', { exact: true })).toBeVisible();
+});
+
+captureState('contacts-dnd-access-missing', async ({ preview, page }) => {
+  await openSampleContacts(preview);
+  await preview.simulate(({ device }) => device.setPermission('dndAccess', false));
+  await expect(page.getByText(/can turn off Silent for a call/)).toBeVisible();
 });
 
 captureState('contacts-error', async ({ preview, page }) => {
