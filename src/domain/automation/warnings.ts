@@ -37,7 +37,8 @@ const MONITORING_STOPPED_WARNING: Warning = {
 
 export const AUTO_REVOKE_WARNING: Warning = {
   title: 'Android may reset permissions',
-  message: 'It does after months without opening Sotto. Turn off “Pause app activity if unused”.',
+  message:
+    'This happens if you don’t open Sotto for months. Turn off “Pause app activity if unused”.',
   fix: 'disableAutoRevoke',
 };
 
