@@ -67,6 +67,8 @@ export class Preview {
   /** Marks the test as failed if axe finds a violation in what the page shows now. */
   async checkAccessibility(): Promise<void> {
     for (const frame of this.page.frames()) {
+      // react-native-web gives a Modal its role only after it has faded in.
+      await expect(frame.locator('[aria-modal]:not([role])')).toHaveCount(0);
       const hasAxe = await frame.evaluate(() => 'axe' in window);
       if (!hasAxe) await frame.evaluate(axe.source);
       expect.soft(await frame.evaluate(listAxeViolations), 'axe violations').toEqual([]);
