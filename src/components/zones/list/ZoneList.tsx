@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -7,7 +7,6 @@ import { INITIAL_ROW_COUNT, RENDERED_VIEWPORT_COUNT } from '@/constants/lists';
 import type { AutomationStatus } from '@/domain/automation/status';
 import { isLocationZone, type Zone } from '@/domain/zone';
 import { useContentPadding } from '@/hooks/useContentPadding';
-import { useScrollToNewRow } from '@/hooks/useScrollToNewRow';
 
 import { OVERVIEW_MAP_HEIGHT, OverviewMap } from './OverviewMap';
 import { ZoneRow, type ZoneState } from './ZoneRow';
@@ -25,12 +24,22 @@ function getZoneState(zone: Zone, status: AutomationStatus): ZoneState {
 export function ZoneList({ zones, status }: ZoneListProps): ReactElement {
   const contentPadding = useContentPadding();
   const locationZones = useMemo(() => zones.filter(isLocationZone), [zones]);
-  const scrollProps = useScrollToNewRow<Zone>(zones.length);
+  const zonesNewestFirst = useMemo(
+    () => [...zones].sort((first, second) => second.createdAt - first.createdAt),
+    [zones],
+  );
+  const listRef = useRef<FlatList<Zone>>(null);
+  const newestZoneId = zonesNewestFirst[0]?.id;
+
+  // Brings a newly saved zone into view.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestZoneId]);
 
   return (
     <FlatList
-      {...scrollProps}
-      data={zones}
+      ref={listRef}
+      data={zonesNewestFirst}
       extraData={status}
       keyExtractor={(zone) => zone.id}
       renderItem={({ item }) => <ZoneRow zone={item} state={getZoneState(item, status)} />}
