@@ -1,4 +1,4 @@
-export type NotificationContent = { title: string; body: string };
+import type { NotificationContent } from '@/domain/automation/notificationText';
 
 /** The foreground service, the alarm and the notifications that work while the app is closed. */
 export interface BackgroundMonitor {

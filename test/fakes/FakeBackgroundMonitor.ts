@@ -1,4 +1,5 @@
-import type { BackgroundMonitor, NotificationContent } from '@/device/BackgroundMonitor';
+import type { BackgroundMonitor } from '@/device/BackgroundMonitor';
+import type { NotificationContent } from '@/domain/automation/notificationText';
 
 import type { FakeClock } from './FakeClock';
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationContent } from '@/device/BackgroundMonitor';
+import type { NotificationContent } from '@/domain/automation/notificationText';
 
 const CHANNEL_ID = 'failures';
 const NOTIFICATION_ID = 'modeChangeFailure';

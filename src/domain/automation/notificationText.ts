@@ -4,10 +4,10 @@ import { explainMode } from './modeExplanation';
 import type { AutomationStatus } from './status';
 import { getFailureWarning, HOLD_EXPLANATIONS } from './warnings';
 
-export type NotificationText = { title: string; body: string };
+export type NotificationContent = { title: string; body: string };
 
 /** Returns the text of the persistent notification. */
-export function getMonitoringText(status: AutomationStatus): NotificationText {
+export function getMonitoringText(status: AutomationStatus): NotificationContent {
   const { isLocationEnabled, watchedZoneCount } = status;
   const isWatching = isLocationEnabled && watchedZoneCount > 0;
   return {
@@ -17,7 +17,7 @@ export function getMonitoringText(status: AutomationStatus): NotificationText {
 }
 
 /** Returns the text of the alert about a failed mode change, or `null` if there is none. */
-export function getFailureText(status: AutomationStatus): NotificationText | null {
+export function getFailureText(status: AutomationStatus): NotificationContent | null {
   const failure = getFailureWarning(status);
   return failure && { title: failure.title, body: failure.message };
 }
